@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Punnet</string>
+</resources>

@@ -1,0 +1,47 @@
+import moment from 'moment-timezone';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A `Date`, epoch milliseconds or an ISO 8601 timestamp. */
+export type Instant = Date | number | string;
+
+export function addMilliseconds(instant: Date, milliseconds: number): Date {
+  return new Date(instant.getTime() + milliseconds);
+}
+
+export function isTimeZone(name: string): boolean {
+  return moment.tz.zone(name) !== null;
+}
+
+/** The calendar date, as `YYYY-MM-DD`, at `instant` in `timeZone`. */
+export function getLocalDate(instant: Instant, timeZone: string): string {
+  return moment.tz(instant, timeZone).format(DATE_FORMAT);
+}
+
+/** The instant at which clocks in `timeZone` show `time` (`HH:mm`) on `date`. */
+export function getInstantAt(date: string, time: string, timeZone: string): Date {
+  return moment.tz(`${date}T${time}`, timeZone).toDate();
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return moment.utc(endDate).diff(moment.utc(startDate), 'days');
+}
+
+/** The Monday of the week that contains `date`. */
+export function getWeekStart(date: string): string {
+  return moment.utc(date).startOf('isoWeek').format(DATE_FORMAT);
+}
+
+/** 1 for Monday to 7 for Sunday. */
+export function getWeekday(date: string): number {
+  return moment.utc(date).isoWeekday();
+}

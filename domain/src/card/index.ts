@@ -1,0 +1,4 @@
+export * from './cardNumber';
+export * from './routes';
+export * from './schemas';
+export * from './tokenRefresher';

@@ -1,0 +1,4 @@
+export * from './distance';
+export * from './openingHours';
+export * from './routes';
+export * from './schemas';

@@ -1,0 +1,59 @@
+import { expect, it } from 'vitest';
+
+import { getOpeningStatus } from './openingHours';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const schedule = {
+  timeZone: 'Europe/Paris',
+  exceptions: [],
+  hours: WEEKDAYS.flatMap(day => [
+    { day, open: '14:30', close: '19:30' },
+    { day, open: '09:00', close: '12:30' },
+  ]),
+};
+
+it('is open from the opening minute', () => {
+  expect(getOpeningStatus(schedule, '2027-01-08T09:00:00+01:00')).toEqual({
+    kind: 'open',
+    closesAt: '12:30',
+  });
+});
+
+it('gives the afternoon opening during a lunch break', () => {
+  expect(getOpeningStatus(schedule, '2027-01-08T13:00:00+01:00')).toEqual({
+    kind: 'opensLater',
+    opensAt: '14:30',
+  });
+});
+
+it('is closed from the closing minute', () => {
+  expect(getOpeningStatus(schedule, '2027-01-08T19:30:00+01:00')).toEqual({
+    kind: 'closedToday',
+    nextOpening: { date: '2027-01-09', time: '09:00' },
+  });
+});
+
+it("keeps Friday's overnight range open on Saturday in the store's zone", () => {
+  const nightMarket = { ...schedule, hours: [{ day: 5, open: '18:00', close: '01:00' }] };
+
+  expect(getOpeningStatus(nightMarket, '2027-01-08T18:30:00-05:00')).toEqual({
+    kind: 'open',
+    closesAt: '01:00',
+  });
+});
+
+it('skips consecutive dated closures to find the next opening', () => {
+  const exceptions = ['2027-12-25', '2027-12-26'].map(date => ({ date, label: '', ranges: [] }));
+
+  expect(getOpeningStatus({ ...schedule, exceptions }, '2027-12-25T10:00:00+01:00')).toEqual({
+    kind: 'closedToday',
+    nextOpening: { date: '2027-12-27', time: '09:00' },
+  });
+});
+
+it('has no next opening for a store without hours', () => {
+  expect(getOpeningStatus({ ...schedule, hours: [] }, '2027-01-08T10:00:00+01:00')).toEqual({
+    kind: 'closedToday',
+    nextOpening: null,
+  });
+});

@@ -1,0 +1,60 @@
+import { addDays, getLocalDate, getWeekday, type Instant } from '../calendar';
+import { formatInstant } from '../format';
+import type { Store, TimeRange } from './schemas';
+
+const NEXT_OPENING_SEARCH_DAYS = 90;
+
+export type StoreSchedule = Pick<Store, 'hours' | 'exceptions' | 'timeZone'>;
+
+export interface Opening {
+  date: string;
+  time: string;
+}
+
+export type OpeningStatus =
+  | { kind: 'open'; closesAt: string }
+  | { kind: 'opensLater'; opensAt: string }
+  | { kind: 'closedToday'; nextOpening: Opening | null };
+
+/** The ranges that start on `date`, earliest first. */
+export function getRangesOnDate(schedule: StoreSchedule, date: string): TimeRange[] {
+  const weekday = getWeekday(date);
+  const exception = schedule.exceptions.find(candidate => candidate.date === date);
+  const ranges = exception?.ranges ?? schedule.hours.filter(range => range.day === weekday);
+  return [...ranges].sort((first, second) => first.open.localeCompare(second.open));
+}
+
+function isOvernight(range: TimeRange): boolean {
+  return range.close <= range.open;
+}
+
+function findOpeningAfter(schedule: StoreSchedule, startDate: string): Opening | null {
+  for (let dayCount = 1; dayCount <= NEXT_OPENING_SEARCH_DAYS; dayCount++) {
+    const date = addDays(startDate, dayCount);
+    const [firstRange] = getRangesOnDate(schedule, date);
+    if (firstRange) {
+      return { date, time: firstRange.open };
+    }
+  }
+  return null;
+}
+
+export function getOpeningStatus(schedule: StoreSchedule, now: Instant): OpeningStatus {
+  const today = getLocalDate(now, schedule.timeZone);
+  const time = formatInstant(now, 'time', schedule.timeZone);
+  const todayRanges = getRangesOnDate(schedule, today);
+  const yesterdayRanges = getRangesOnDate(schedule, addDays(today, -1));
+
+  const currentRange =
+    todayRanges.find(range => range.open <= time && (time < range.close || isOvernight(range))) ??
+    yesterdayRanges.find(range => isOvernight(range) && time < range.close);
+  if (currentRange) {
+    return { kind: 'open', closesAt: currentRange.close };
+  }
+
+  const laterRange = todayRanges.find(range => range.open > time);
+  if (laterRange) {
+    return { kind: 'opensLater', opensAt: laterRange.open };
+  }
+  return { kind: 'closedToday', nextOpening: findOpeningAfter(schedule, today) };
+}
