@@ -1,0 +1,21 @@
+// Must come first: `uuid` reads `crypto.getRandomValues`, which Hermes does not provide.
+import 'react-native-get-random-values';
+
+import { AppRegistry } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/native/createNativeServices';
+
+const services = createNativeServices();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

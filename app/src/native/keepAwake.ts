@@ -1,0 +1,8 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+
+import type { KeepAwakeService } from '../services/device';
+
+export const keepAwake: KeepAwakeService = {
+  activate: activateKeepAwake,
+  deactivate: deactivateKeepAwake,
+};
