@@ -1,4 +1,10 @@
-import { createCollectionSchema, defineRoute, idParamsSchema, idSchema, searchTextSchema } from '../api';
+import {
+  createCollectionSchema,
+  defineRoute,
+  idParamsSchema,
+  idSchema,
+  searchTextSchema,
+} from '../api';
 import { departmentSchema } from '../products';
 import { locationQuerySchema } from '../stores';
 import { offerSchema } from './schemas';

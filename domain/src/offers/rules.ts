@@ -28,5 +28,7 @@ export function filterOffers(offers: readonly Offer[], { department, q }: OfferF
   const matchesQuery = createSearchMatcher(q ?? '');
   return offers
     .filter(offer => !department || offer.department === department)
-    .filter(offer => !q || matchesQuery(normalizeSearchText(`${offer.title} ${offer.product.name}`)));
+    .filter(
+      offer => !q || matchesQuery(normalizeSearchText(`${offer.title} ${offer.product.name}`)),
+    );
 }

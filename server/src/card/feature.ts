@@ -1,0 +1,18 @@
+import { cardRoutes } from '@punnet/domain/card';
+
+import type { Feature } from '../platform/feature';
+import { assertCardActive, getCard } from './cards';
+import { deleteExpiredScans } from './scans';
+import { refreshCardToken } from './tokens';
+
+export const cardFeature: Feature = {
+  registerRoutes(router, context) {
+    router.handle(cardRoutes.getCard, ({ caller }) => getCard(context.db, caller.cardId));
+
+    router.handle(cardRoutes.refreshToken, ({ caller, body }) => {
+      assertCardActive(caller);
+      return refreshCardToken(context, caller, body ?? {});
+    });
+  },
+  scheduledTasks: [{ name: 'delete-expired-scans', run: deleteExpiredScans }],
+};

@@ -1,0 +1,63 @@
+import { addMilliseconds, MINUTE_MS } from '@punnet/domain/calendar';
+import { CARD_BLOCKED } from '@punnet/domain/card';
+
+import type { ServerContext } from '../platform/context';
+import { HttpError } from '../platform/http/httpError';
+import { decodeToken } from './tokenFormat';
+import { activateSerial } from './tokens';
+
+const SCAN_LIFETIME_MS = 30 * MINUTE_MS;
+
+export interface Scan {
+  scanId: string;
+  memberId: string;
+  cardNumber: string;
+  firstName: string;
+  points: number;
+}
+
+/** Checks a token that a till read, and records the scan. Throws 422 with the reason otherwise. */
+export async function scanCard(
+  { db, clock, settings }: ServerContext,
+  storeId: string,
+  token: string,
+): Promise<Scan> {
+  const claims = decodeToken(settings.appSecret, token);
+  if (!claims) {
+    throw new HttpError(422, 'token_invalid', 'This is not a Punnet card code.', 'token');
+  }
+
+  const card = await db
+    .selectFrom('card')
+    .innerJoin('member', 'member.id', 'card.memberId')
+    .select(['card.id', 'card.memberId', 'card.status', 'card.points', 'member.firstName'])
+    .where('card.number', '=', claims.cardNumber)
+    .where('member.deletionRequestedAt', 'is', null)
+    .executeTakeFirst();
+  if (card?.status !== 'active') {
+    throw new HttpError(422, CARD_BLOCKED, 'This card is unavailable.', 'token');
+  }
+
+  const now = clock.now();
+  if (!(await activateSerial(db, { cardId: card.id, serial: claims.serial }, now))) {
+    throw new HttpError(
+      422,
+      'token_expired',
+      'This code is out of date. Open My Card to get a new one.',
+      'token',
+    );
+  }
+
+  const scan = await db
+    .insertInto('cardScan')
+    .values({ cardId: card.id, storeId, expiresAt: addMilliseconds(now, SCAN_LIFETIME_MS) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  const { memberId, firstName, points } = card;
+  return { scanId: scan.id, memberId, cardNumber: claims.cardNumber, firstName, points };
+}
+
+export async function deleteExpiredScans({ db, clock }: ServerContext): Promise<void> {
+  await db.deleteFrom('cardScan').where('expiresAt', '<=', clock.now()).execute();
+}

@@ -1,0 +1,35 @@
+import { randomInt } from 'node:crypto';
+
+import { areSecretsEqual, deriveSecret } from '../platform/secrets';
+
+// 38 characters of the QR alphanumeric set: the most that a version 2 code holds at level M.
+const TOKEN_PATTERN = /^(?<cardNumber>\d{13})-(?<serial>[0-9A-Z]{8})[0-9A-F]{16}$/;
+const SERIAL_RADIX = 36;
+const SERIAL_LENGTH = 8;
+const SIGNATURE_BYTE_COUNT = 8;
+
+export interface TokenClaims {
+  cardNumber: string;
+  serial: number;
+}
+
+/** Draws from the lower half of the range, which leaves room for any number of increments. */
+export function generateSerial(): number {
+  return randomInt(SERIAL_RADIX ** SERIAL_LENGTH / 2);
+}
+
+export function encodeToken(appSecret: string, { cardNumber, serial }: TokenClaims): string {
+  const payload = `${cardNumber}-${serial.toString(SERIAL_RADIX).padStart(SERIAL_LENGTH, '0')}`;
+  const signature = deriveSecret(appSecret, 'card-token', payload);
+  return (payload + signature.toString('hex', 0, SIGNATURE_BYTE_COUNT)).toUpperCase();
+}
+
+/** Returns null unless this server signed `token`. Says nothing of whether it is in force. */
+export function decodeToken(appSecret: string, token: string): TokenClaims | null {
+  const { cardNumber, serial } = TOKEN_PATTERN.exec(token)?.groups ?? {};
+  if (!cardNumber || !serial) {
+    return null;
+  }
+  const claims = { cardNumber, serial: parseInt(serial, SERIAL_RADIX) };
+  return areSecretsEqual(token, encodeToken(appSecret, claims)) ? claims : null;
+}

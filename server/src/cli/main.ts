@@ -1,0 +1,29 @@
+import { connectDatabase } from '../platform/database/connection';
+import { migrateDatabase } from '../platform/database/migrate';
+import { OperatorError, runCommand } from '../platform/operatorError';
+import { loadEnvironment, parseDataSettings } from '../platform/settings';
+import type { AdminCommand, DatabaseContext } from './command';
+import { tillKeyCommand } from './tillKeyCommand';
+
+const commands: AdminCommand[] = [tillKeyCommand];
+
+async function withDatabase(run: (context: DatabaseContext) => Promise<void>): Promise<void> {
+  const settings = parseDataSettings(loadEnvironment());
+  const db = await connectDatabase(settings.databaseUrl);
+  try {
+    await migrateDatabase(db);
+    await run({ db, settings });
+  } finally {
+    await db.destroy();
+  }
+}
+
+await runCommand(async () => {
+  const [commandName, ...args] = process.argv.slice(2);
+  const command = commands.find(candidate => candidate.name === commandName);
+  if (!command) {
+    const usageLines = commands.map(({ name, usage }) => `  npm run -s admin -- ${name} ${usage}`);
+    throw new OperatorError(['Usage:', ...usageLines].join('\n'));
+  }
+  await command.run(args, withDatabase);
+});

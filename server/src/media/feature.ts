@@ -1,0 +1,29 @@
+import { mkdirSync } from 'node:fs';
+
+import staticFiles from '@fastify/static';
+import { mediaRoutes } from '@punnet/domain/media';
+
+import type { Feature } from '../platform/feature';
+import { createNotFoundError } from '../platform/http/httpError';
+import { getMediaFileName, MEDIA_FILE_PREFIX } from '../platform/media/mediaPaths';
+import { hasMedia } from '../platform/media/mediaStore';
+
+export const mediaFeature: Feature = {
+  registerRoutes(router, { settings }) {
+    mkdirSync(settings.mediaDirectory, { recursive: true });
+    void router.http.register(staticFiles, {
+      root: settings.mediaDirectory,
+      prefix: MEDIA_FILE_PREFIX,
+      decorateReply: false,
+      immutable: true,
+      maxAge: '1y',
+    });
+
+    router.handle(mediaRoutes.getMediaUrl, ({ params }) => {
+      if (!hasMedia(settings.mediaDirectory, params.key)) {
+        throw createNotFoundError('picture or video');
+      }
+      return { url: settings.publicUrl + MEDIA_FILE_PREFIX + getMediaFileName(params.key) };
+    });
+  },
+};

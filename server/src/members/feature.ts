@@ -1,0 +1,15 @@
+import { memberRoutes } from '@punnet/domain/members';
+
+import type { Feature } from '../platform/feature';
+import { getMember, updateMember } from './members';
+
+export const membersFeature: Feature = {
+  registerRoutes(router, { db }) {
+    router.handle(memberRoutes.getAccount, ({ caller }) => getMember(db, caller.memberId));
+
+    router.handle(memberRoutes.updateAccount, async ({ caller, body }) => {
+      await updateMember(db, caller.memberId, body);
+      return getMember(db, caller.memberId);
+    });
+  },
+};

@@ -1,0 +1,101 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import { SERVER_TIME_HEADER } from '@punnet/domain/api';
+import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+
+import type { ServerDependencies } from '../context';
+import { getErrorCode, OperatorError } from '../operatorError';
+import { sendErrorResponse } from './errorHandler';
+import { createNotFoundError, HttpError } from './httpError';
+
+const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+
+// Clients often send a JSON content type with no body, which Fastify's own parser refuses.
+function acceptEmptyJsonBodies(http: FastifyInstance): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
+  );
+}
+
+async function registerApiDocs(http: FastifyInstance): Promise<void> {
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Punnet API', version: '1.0.0' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await http.register(swaggerUi, { routePrefix: '/docs' });
+}
+
+export async function createHttpServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { settings, clock } = dependencies;
+  const logger: FastifyBaseLogger = dependencies.logger;
+  const http = fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    frameworkErrors: sendErrorResponse,
+  });
+
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendErrorResponse);
+  http.setNotFoundHandler((request, reply) => {
+    sendErrorResponse(createNotFoundError('address'), request, reply);
+  });
+  acceptEmptyJsonBodies(http);
+
+  http.addHook('onRequest', (_request, reply, done) => {
+    void reply.header(SERVER_TIME_HEADER, clock.now().getTime());
+    done();
+  });
+  // Logs the route's pattern rather than the URL, whose query may hold a position.
+  http.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, durationMs });
+    done();
+  });
+
+  await http.register(helmet, {
+    // Upgrading would break pages served over plain HTTP on a local network.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  await http.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: () =>
+      new HttpError(429, 'rate_limited', 'Too many requests. Please try again in a minute.'),
+  });
+  await registerApiDocs(http);
+  return http;
+}
+
+/** Resolves to the URL that the server listens on. */
+export async function startListening(
+  http: FastifyInstance,
+  { host, port }: { host: string; port: number },
+): Promise<string> {
+  await http.ready();
+  try {
+    return await http.listen({ host, port });
+  } catch (error) {
+    const message =
+      getErrorCode(error) === 'EADDRINUSE'
+        ? `Port ${port} is in use. Stop the program that listens on it, or set PORT.`
+        : `Cannot listen on ${host}:${port} (${String(getErrorCode(error))}). Check HOST and PORT.`;
+    throw new OperatorError(message, { cause: error });
+  }
+}

@@ -1,0 +1,27 @@
+import type { ServerContext } from '../platform/context';
+import type { Database } from '../platform/database/connection';
+import type { TillCaller } from '../platform/http/callers';
+import { HttpError } from '../platform/http/httpError';
+import { generateToken, hashToken } from '../platform/secrets';
+
+/** Returns the new key, of which only the hash is stored. */
+export async function createTillKey(db: Database, storeId: string, now: Date): Promise<string> {
+  const key = `till_${generateToken()}`;
+  await db
+    .insertInto('tillKey')
+    .values({ keyHash: hashToken(key), storeId, createdAt: now })
+    .execute();
+  return key;
+}
+
+export async function authenticateTill({ db }: ServerContext, key: string): Promise<TillCaller> {
+  const till = await db
+    .selectFrom('tillKey')
+    .select('storeId')
+    .where('keyHash', '=', hashToken(key))
+    .executeTakeFirst();
+  if (!till) {
+    throw new HttpError(401, 'unauthorized', 'This till key is not valid.');
+  }
+  return till;
+}
