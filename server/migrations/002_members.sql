@@ -11,6 +11,9 @@ create table member (
   postcode text,
   favourite_store_id uuid references store on delete set null,
   marketing_consent boolean not null,
+  notify_offers boolean not null default true,
+  notify_draws boolean not null default true,
+  notify_rewards boolean not null default true,
   rules_accepted_at timestamptz not null,
   created_at timestamptz not null,
   deletion_requested_at timestamptz
@@ -85,3 +88,10 @@ create table reward (
   created_at timestamptz not null
 );
 create index on reward (member_id);
+
+create table favourite_product (
+  member_id uuid not null references member on delete cascade,
+  product_id uuid not null references product on delete cascade,
+  created_at timestamptz not null,
+  primary key (member_id, product_id)
+);

@@ -5,6 +5,7 @@ import { mediaFeature } from './media/feature';
 import { membersFeature } from './members/feature';
 import { offersFeature } from './offers/feature';
 import type { Feature } from './platform/feature';
+import { productsFeature } from './products/feature';
 import { storesFeature } from './stores/feature';
 import { tillFeature } from './till/feature';
 
@@ -15,6 +16,7 @@ export const features: Feature[] = [
   mediaFeature,
   membersFeature,
   offersFeature,
+  productsFeature,
   storesFeature,
   tillFeature,
 ];

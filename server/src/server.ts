@@ -4,7 +4,7 @@ import { authenticateMember } from './auth/sessions';
 import { features } from './features';
 import { createContentCache } from './platform/contentCache';
 import type { ServerContext, ServerDependencies } from './platform/context';
-import { readBearerToken } from './platform/http/callers';
+import { type Authenticators, readBearerToken } from './platform/http/callers';
 import { createHttpServer } from './platform/http/httpServer';
 import { createRouter } from './platform/http/router';
 import { startJobQueue } from './platform/jobs/jobQueue';
@@ -19,16 +19,27 @@ export interface Server {
   close: () => Promise<void>;
 }
 
-/** Builds the server on a migrated database. The caller starts the listener and the scheduler. */
-export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+export async function createServerContext(
+  dependencies: ServerDependencies,
+): Promise<ServerContext> {
   const jobs = await startJobQueue(dependencies.settings.databaseUrl, dependencies.logger);
-  const context: ServerContext = { ...dependencies, jobs, contentCache: createContentCache() };
+  return { ...dependencies, jobs, contentCache: createContentCache() };
+}
 
-  const http = await createHttpServer(context);
-  const router = createRouter(http, {
+export function createAuthenticators(context: ServerContext): Authenticators {
+  return {
     member: request => authenticateMember(context, readBearerToken(request)),
     till: request => authenticateTill(context, readBearerToken(request)),
-  });
+  };
+}
+
+/** Builds the server on a migrated database. The caller starts the listener and the scheduler. */
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const context = await createServerContext(dependencies);
+  const { jobs } = context;
+
+  const http = await createHttpServer(context);
+  const router = createRouter(http, createAuthenticators(context));
   for (const feature of features) {
     feature.registerRoutes?.(router, context);
   }

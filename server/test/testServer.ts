@@ -2,11 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { addMilliseconds } from '@punnet/domain/calendar';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, inject, vi } from 'vitest';
 
-import type { Clock } from '../src/platform/clock';
 import { connectDatabase, type Database } from '../src/platform/database/connection';
 import { createLogger } from '../src/platform/logger';
 import { type Environment, parseSettings } from '../src/platform/settings';
@@ -14,9 +12,7 @@ import { createServer, type Server } from '../src/server';
 import { createTemporaryDatabase, dropDatabase } from './databases';
 import { createInbox, type Inbox } from './inbox';
 import { createTestClient, type TestClient } from './testClient';
-
-/** A Wednesday, 11:00 in Paris. */
-export const TEST_START_TIME = '2027-01-06T10:00:00.000Z';
+import { createTestClock, TEST_START_TIME, type TestClock } from './testClock';
 
 export const TEST_ENVIRONMENT = {
   SMTP_URL: 'smtp://127.0.0.1:2525',
@@ -24,12 +20,6 @@ export const TEST_ENVIRONMENT = {
   PUBLIC_URL: 'https://punnet.example.com',
   APP_SECRET: 'a-secret-that-only-the-tests-use',
 };
-
-/** Stands still until a test moves it. */
-export interface TestClock extends Clock {
-  set: (timestamp: string | Date) => void;
-  advance: (milliseconds: number) => void;
-}
 
 export interface TestServer extends Server {
   db: Database;
@@ -39,19 +29,6 @@ export interface TestServer extends Server {
   logLines: string[];
   /** Resolves once no job is queued, running or waiting for a retry. */
   waitForJobs: () => Promise<void>;
-}
-
-function createTestClock(): TestClock {
-  let currentTime = new Date(TEST_START_TIME);
-  return {
-    now: () => currentTime,
-    set(timestamp) {
-      currentTime = new Date(timestamp);
-    },
-    advance(milliseconds) {
-      currentTime = addMilliseconds(currentTime, milliseconds);
-    },
-  };
 }
 
 // One statement, so that foreign keys are checked only after every table is empty.

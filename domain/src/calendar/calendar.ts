@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import { moment } from './moment';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
@@ -44,4 +44,9 @@ export function getWeekStart(date: string): string {
 /** 1 for Monday to 7 for Sunday. */
 export function getWeekday(date: string): number {
   return moment.utc(date).isoWeekday();
+}
+
+/** 1 for January to 12 for December. */
+export function getMonth(date: string): number {
+  return Number(date.slice(5, 7));
 }

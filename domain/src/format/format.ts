@@ -1,7 +1,6 @@
 import memoize from 'lodash/memoize.js';
-import moment from 'moment-timezone';
 
-import type { Instant } from '../calendar';
+import { type Instant, moment } from '../calendar';
 
 const LOCALE = 'en-GB';
 

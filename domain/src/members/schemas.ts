@@ -25,6 +25,9 @@ export const memberSchema = z.object({
   postcode: z.string().nullable(),
   favouriteStoreId: idSchema.nullable(),
   marketingConsent: z.boolean(),
+  notifyOffers: z.boolean(),
+  notifyDraws: z.boolean(),
+  notifyRewards: z.boolean(),
   createdAt: timestampSchema,
 });
 export type Member = z.infer<typeof memberSchema>;
@@ -35,6 +38,9 @@ export const memberUpdateSchema = z
     postcode: optionalPostcodeSchema.nullable(),
     favouriteStoreId: idSchema.nullable(),
     marketingConsent: z.boolean(),
+    notifyOffers: z.boolean(),
+    notifyDraws: z.boolean(),
+    notifyRewards: z.boolean(),
   })
   .partial();
 export type MemberUpdate = z.infer<typeof memberUpdateSchema>;

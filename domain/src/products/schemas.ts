@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema } from '../api';
+import { centsSchema, createTextSchema, idSchema } from '../api';
 import { imageSchema } from '../media';
 
 export const DEPARTMENTS = ['produce', 'grocery', 'cheese', 'butcher', 'fish'] as const;
@@ -34,3 +34,24 @@ export const productSummarySchema = z.object({
   image: imageSchema.nullable(),
 });
 export type ProductSummary = z.infer<typeof productSummarySchema>;
+
+export const productSchema = productSummarySchema.extend({
+  code: z.string(),
+  priceCents: centsSchema,
+  /** What one slot of a contest basket holds, and its value. */
+  portionLabel: z.string(),
+  portionValueCents: centsSchema,
+  description: z.string(),
+  /** From 1 to 12. Empty for a product without a season. */
+  seasonMonths: z.array(z.int()),
+  /** One line, shown under a receipt line. */
+  tips: z.string(),
+  advice: productAdviceSchema,
+  storage: storagePlaceSchema,
+  /** Days from purchase. Null for a product that is not perishable. */
+  shelfLifeDays: z.int().nullable(),
+  /** Null for a product that does not freeze well. */
+  freezerMonths: z.int().nullable(),
+  isArchived: z.boolean(),
+});
+export type Product = z.infer<typeof productSchema>;

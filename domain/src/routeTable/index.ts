@@ -5,6 +5,7 @@ import { chainRoutes } from '../chain';
 import { mediaRoutes } from '../media';
 import { memberRoutes } from '../members';
 import { offerRoutes } from '../offers';
+import { productRoutes } from '../products';
 import { storeRoutes } from '../stores';
 import { tillRoutes } from '../till';
 
@@ -15,6 +16,7 @@ const routeGroups: Record<string, Route>[] = [
   mediaRoutes,
   memberRoutes,
   offerRoutes,
+  productRoutes,
   storeRoutes,
   tillRoutes,
 ];

@@ -15,6 +15,9 @@ export async function getMember(db: Database, memberId: string): Promise<Member>
       'postcode',
       'favouriteStoreId',
       'marketingConsent',
+      'notifyOffers',
+      'notifyDraws',
+      'notifyRewards',
       'createdAt',
     ])
     .where('id', '=', memberId)

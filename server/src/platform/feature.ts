@@ -18,4 +18,6 @@ export interface Feature {
   registerRoutes?: (router: Router, context: ServerContext) => void;
   jobs?: Job[];
   scheduledTasks?: ScheduledTask[];
+  /** The feature's sections of a member's data download. */
+  exportMemberData?: (context: ServerContext, memberId: string) => Promise<object>;
 }

@@ -1,0 +1,2 @@
+# SVGO throws on some valid paths. Without it, phones draw the same paths as the workbench.
+svgo: false
