@@ -96,4 +96,6 @@ export interface Services {
   splashScreen: { hide: () => void };
   WebView: ComponentType<WebViewProps>;
   push?: PushService;
+  /** The path under which deep links arrive, when it is not the root. */
+  linkBasePath?: string;
 }

@@ -1,0 +1,20 @@
+// These packages ship JSX or ES modules.
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  transform: { '\\.svg$': '<rootDir>/scripts/jest-svg-transformer.js' },
+  transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
+  fakeTimers: { enableGlobally: true },
+  // The first test of a file also pays for compiling React Native.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,60 @@
+import { radii, spacing } from '@punnet/brand/tokens';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../libs/theme';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface FactProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  onPress?: () => void;
+}
+
+/** A labelled value beside a tinted icon disc. */
+export function Fact({ icon, label, value, onPress }: FactProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      <View style={styles.disc}>
+        <Icon name={icon} color="brandText" />
+      </View>
+      <Column fill>
+        <Text variant="small" color="muted">
+          {label}
+        </Text>
+        <Text variant="bodyMedium">{value}</Text>
+      </Column>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
+      {content}
+      <Icon name="chevron-forward" color="muted" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.peach,
+  },
+}));

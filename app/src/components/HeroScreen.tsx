@@ -1,0 +1,123 @@
+import { type ColorName, radii, spacing } from '@punnet/brand/tokens';
+import type { ImageSet } from '@punnet/domain/media';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, useTheme } from '../libs/theme';
+import { Drawing, type DrawingSource } from './Drawing';
+import { IconButton } from './IconButton';
+import { OfflineBanner } from './OfflineBanner';
+import { Picture } from './Picture';
+import { ScreenFrame } from './Screen';
+import { Column } from './Stack';
+
+const HERO_HEIGHT = 250;
+
+interface HeroScreenProps {
+  tint: ColorName;
+  /** A HeroPicture, a HeroDrawing, or other art with a height of its own. */
+  hero: ReactNode;
+  /** An IconButton with `fill="page"`, opposite the back button. */
+  action?: ReactNode;
+  /** A Footer. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A detail screen: art on a tint, under round buttons and a sheet that holds the children. */
+export function HeroScreen({ tint, hero, action, footer, children }: HeroScreenProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const tintStyle = { backgroundColor: colors[tint] };
+
+  return (
+    <ScreenFrame>
+      <View style={[tintStyle, { height: insets.top }]} />
+      <OfflineBanner />
+      <Column fill>
+        <View style={styles.backButton}>
+          <IconButton
+            label={t('common.back')}
+            icon="chevron-back"
+            fill="page"
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+        <View style={styles.action}>{action}</View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, tintStyle]}
+        >
+          {hero}
+          <View style={styles.sheet}>{children}</View>
+        </ScrollView>
+      </Column>
+      {footer}
+    </ScreenFrame>
+  );
+}
+
+export function HeroPicture({
+  image,
+  tint,
+}: {
+  image: ImageSet | null;
+  tint: ColorName;
+}): ReactNode {
+  const styles = useStyles();
+  const isPhotograph = image?.isCutout === false;
+  return (
+    <Picture
+      image={image}
+      size="large"
+      tint={tint}
+      style={isPhotograph ? styles.photograph : styles.cutout}
+    />
+  );
+}
+
+interface HeroDrawingProps {
+  source: DrawingSource;
+  height?: number;
+}
+
+export function HeroDrawing({ source, height = HERO_HEIGHT }: HeroDrawingProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.drawingFrame, { height }]}>
+      <View style={styles.halo} />
+      <Drawing source={source} width={height * 0.8} height={height * 0.66} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { flexGrow: 1 },
+  backButton: { position: 'absolute', zIndex: 1, top: spacing.sm, left: spacing.md },
+  action: { position: 'absolute', zIndex: 1, top: spacing.sm, right: spacing.md },
+  sheet: {
+    flexGrow: 1,
+    gap: spacing.gutter,
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+  },
+  cutout: { height: HERO_HEIGHT },
+  // Runs under the sheet's rounded corners.
+  photograph: { height: HERO_HEIGHT + radii.sheet, marginBottom: -radii.sheet },
+  drawingFrame: { alignItems: 'center', justifyContent: 'center' },
+  halo: {
+    position: 'absolute',
+    height: '88%',
+    aspectRatio: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colors.halo,
+  },
+}));

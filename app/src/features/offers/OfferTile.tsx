@@ -1,0 +1,35 @@
+import type { Offer } from '@punnet/domain/offers';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PictureTile } from '../../components/PictureTile';
+import { useChain } from '../../services/useChain';
+import { formatOriginAndUnit, formatUnit } from '../products/productText';
+import { DiscountBadge } from './DiscountBadge';
+import { OfferPrice } from './OfferPrice';
+
+export function OfferTile({ offer }: { offer: Offer }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useChain();
+  const navigation = useNavigation();
+
+  return (
+    <PictureTile
+      image={offer.product.image}
+      tint={offer.department}
+      title={offer.title}
+      subtitle={formatOriginAndUnit(offer.product, t)}
+      label={t('offers.tileLabel', {
+        title: offer.title,
+        price: formatMoney(offer.priceCents),
+        unit: formatUnit(offer.product.unit, t),
+        regularPrice: formatMoney(offer.regularPriceCents),
+      })}
+      badge={<DiscountBadge offer={offer} />}
+      onPress={() => navigation.navigate('Offer', { offerId: offer.id })}
+    >
+      <OfferPrice offer={offer} />
+    </PictureTile>
+  );
+}

@@ -1,0 +1,48 @@
+export const account = {
+  slides: {
+    card: {
+      title: 'One card, always on you',
+      message:
+        'Scan it at the checkout and your points turn into vouchers. It works with no signal too.',
+    },
+    offers: {
+      title: 'New member prices every Monday',
+      message:
+        'The pick of the fruit and veg, grocery, cheese, butcher and fish counters, for less.',
+    },
+    tips: {
+      title: 'Make the most of every shop',
+      message: 'Each receipt comes with tips on storing and cooking what you bought.',
+    },
+  },
+  slideProgress: 'Slide {{number}} of {{total}}',
+  next: 'Next',
+  skip: 'Skip',
+  getStarted: 'Get started',
+  welcomeTitle: 'The best of the market, every week',
+  welcomeMessage: 'Member prices, prizes to win and a tip for everything you bring home.',
+  createAccount: 'Create account',
+  signIn: 'Sign in',
+  continueAsGuest: 'Continue as guest',
+  signInTitle: 'Welcome back',
+  signInMessage: 'We’ll e-mail you a six-digit code. There’s no password to remember.',
+  signUpTitle: 'Join Punnet',
+  signUpMessage: 'It’s free, and your card is ready in a minute.',
+  newMemberTitle: 'You’re new here',
+  newMemberMessage: 'We’ve confirmed {{email}}. Tell us your name and your card is ready.',
+  email: 'E-mail',
+  firstName: 'First name',
+  postcode: 'Postcode (optional)',
+  postcodeHint: 'To show the offers of your nearest store.',
+  marketingConsent: 'Send me news and offers by e-mail',
+  acceptRules: 'I accept the programme rules',
+  sendCode: 'Send my code',
+  codeTitle: 'Check your e-mail',
+  codeMessage: 'Enter the code we sent to {{email}}. It works for {{minutes}} minutes.',
+  codeLabel: 'Six-digit code',
+  checkingCode: 'Checking your code…',
+  codeResent: 'We’ve sent a new code.',
+  resendCode: 'Send a new code',
+  resendCodeIn: 'Send a new code in {{seconds}} s',
+  changeEmail: 'Use another address',
+};

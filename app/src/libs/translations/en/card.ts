@@ -1,0 +1,15 @@
+export const card = {
+  title: 'My Card',
+  member: 'Punnet member',
+  pointsUnit_one: 'Point',
+  pointsUnit_other: 'Points',
+  qrCode: 'Your card’s QR code',
+  showAtCheckout: 'Show this at the checkout',
+  validOffline: 'No connection needed: this code works until {{time}}.',
+  expiredTitle: 'Give this number at the checkout',
+  expiredMessage: 'It still earns points. Connect to get a new QR code and spend rewards.',
+  blockedTitle: 'Card unavailable',
+  blockedMessage: 'Ask at the customer desk of any store. Your points are safe.',
+  joinTitle: 'Your card lives here',
+  joinMessage: 'Join for free to get member prices and earn points that turn into vouchers.',
+};

@@ -1,0 +1,18 @@
+export const products = {
+  title: 'Products',
+  detailTitle: 'Product',
+  searchLabel: 'Search products',
+  noMatchTitle: 'No product found',
+  noMatchMessage: 'Try a shorter word, or where it comes from.',
+  searchAll: 'Look in every department',
+  inSeason: 'In season',
+  noLongerSold: 'No longer sold',
+  seasonLabel: 'In season in {{months}}',
+  advice: { choose: 'Choose', store: 'Store', freeze: 'Freeze', cook: 'Cook', useUp: 'Use up' },
+  tip: 'Our tip',
+  usualPrice: 'Usual price',
+  addFavourite: 'Add to favourites',
+  removeFavourite: 'Remove from favourites',
+  tipsLabel: 'Tips',
+  tipsLink: 'How to choose, store and cook it',
+};

@@ -1,0 +1,34 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StatusBar } from 'react-native';
+
+import { useTheme } from '../libs/theme';
+import { useRuntime } from '../services/runtime';
+import { createLinking } from './linking';
+import { RootStack } from './RootStack';
+
+export function AppNavigation(): ReactNode {
+  const { services, session, preferences } = useRuntime();
+  const { colors, colorScheme } = useTheme();
+  const [linking] = useState(() => createLinking(services.linkBasePath));
+  const [isFirstLaunch] = useState(
+    () => !session.get() && !preferences.get().hasFinishedOnboarding,
+  );
+  const isDark = colorScheme === 'dark';
+
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.page },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} onReady={services.splashScreen.hide}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <RootStack initialRouteName={isFirstLaunch ? 'Onboarding' : 'Tabs'} />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import type { TabParamList } from '../libs/routes';
+import { CardScreen } from '../screens/Card/CardScreen';
+import { HomeScreen } from '../screens/Home/HomeScreen';
+import { KitchenScreen } from '../screens/Kitchen/KitchenScreen';
+import { OffersScreen } from '../screens/Offers/OffersScreen';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function MainTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Offers" component={OffersScreen} />
+      <Tabs.Screen name="Card" component={CardScreen} />
+      <Tabs.Screen name="Kitchen" component={KitchenScreen} />
+    </Tabs.Navigator>
+  );
+}

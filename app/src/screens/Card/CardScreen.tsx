@@ -1,0 +1,58 @@
+import MemberCardDrawing from '@punnet/brand/drawings/member-card.svg';
+import PadlockDrawing from '@punnet/brand/drawings/padlock.svg';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { ListSkeleton } from '../../components/Skeleton';
+import { TabToolbar } from '../../components/Toolbar';
+import { MembersOnly } from '../../features/account/MembersOnly';
+import { useCard } from '../../features/card/CardProvider';
+import { useIsOnline } from '../../libs/network';
+import { CardTicket } from './CardTicket';
+
+function CardContent(): ReactNode {
+  const { t } = useTranslation();
+  const { card, error, refresh } = useCard();
+  const isOnline = useIsOnline();
+
+  if (!card) {
+    const isLoading = isOnline && !error;
+    return isLoading ? (
+      <ListSkeleton rowCount={1} rowHeight={440} />
+    ) : (
+      <ErrorState error={error} onRetry={refresh} />
+    );
+  }
+  if (card.status === 'blocked') {
+    return (
+      <EmptyState
+        drawing={PadlockDrawing}
+        title={t('card.blockedTitle')}
+        message={t('card.blockedMessage')}
+      />
+    );
+  }
+  return (
+    <ScrollBody>
+      <CardTicket card={card} />
+    </ScrollBody>
+  );
+}
+
+export function CardScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen toolbar={<TabToolbar title={t('card.title')} />}>
+      <MembersOnly
+        drawing={MemberCardDrawing}
+        title={t('card.joinTitle')}
+        message={t('card.joinMessage')}
+      >
+        <CardContent />
+      </MembersOnly>
+    </Screen>
+  );
+}

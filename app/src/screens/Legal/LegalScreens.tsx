@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, ScrollBody } from '../../components/Screen';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Toolbar } from '../../components/Toolbar';
+import { useChain } from '../../services/useChain';
+
+function LegalDocument({ name }: { name: 'rules' | 'privacy' }): ReactNode {
+  const { t } = useTranslation();
+  const chain = useChain();
+  const sections = t(`legal.${name}`, {
+    returnObjects: true,
+    companyName: chain.companyName,
+    pointPrice: chain.formatMoney(chain.centsPerPoint),
+    pointsPerVoucher: chain.pointsPerVoucher,
+    voucherValue: chain.formatMoney(chain.voucherValueCents),
+    voucherValidityDays: chain.voucherValidityDays,
+  });
+
+  return (
+    <Screen toolbar={<Toolbar title={t(`legal.${name}Title`)} />}>
+      <ScrollBody>
+        {sections.map(section => (
+          <Column key={section.heading} gap="xs">
+            <Text role="heading" variant="heading">
+              {section.heading}
+            </Text>
+            <Text color="muted">{section.text}</Text>
+          </Column>
+        ))}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export function RulesScreen(): ReactNode {
+  return <LegalDocument name="rules" />;
+}
+
+export function PrivacyNoticeScreen(): ReactNode {
+  return <LegalDocument name="privacy" />;
+}

@@ -1,0 +1,34 @@
+import { SECOND_MS } from '@punnet/domain/calendar';
+import { z } from 'zod';
+
+import type { Services } from './device';
+import { createStoredValue } from './storedValue';
+
+/** Smaller differences are network latency, not a wrong clock. */
+const OFFSET_TOLERANCE_MS = SECOND_MS;
+
+/** The phone's clock, corrected by the time in the server's last response. */
+export interface ServerClock {
+  /** Epoch milliseconds. */
+  now: () => number;
+  recordServerTime: (serverTime: number) => void;
+  load: () => Promise<void>;
+}
+
+export function createServerClock({ clock, storage }: Services): ServerClock {
+  const offsetMs = createStoredValue(storage, {
+    key: 'clock-offset',
+    version: 1,
+    schema: z.number(),
+    initialValue: 0,
+  });
+
+  function recordServerTime(serverTime: number): void {
+    const measuredOffsetMs = serverTime - clock.now();
+    if (Math.abs(measuredOffsetMs - offsetMs.get()) > OFFSET_TOLERANCE_MS) {
+      void offsetMs.set(measuredOffsetMs);
+    }
+  }
+
+  return { now: () => clock.now() + offsetMs.get(), recordServerTime, load: offsetMs.load };
+}
