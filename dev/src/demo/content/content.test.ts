@@ -15,33 +15,33 @@ describe('demoProducts', () => {
 
   it.each(['produce', 'grocery', 'cheese', 'butcher', 'fish'])(
     'covers the %s department',
-    (department) => {
-      const departments = demoProducts.map((product) => product.department);
+    department => {
+      const departments = demoProducts.map(product => product.department);
 
       expect(departments).toContain(department);
     },
   );
 
   it('has unique codes, including alternate codes', () => {
-    const codes = demoProducts.flatMap((product) => [product.code, ...product.alternateCodes]);
+    const codes = demoProducts.flatMap(product => [product.code, ...product.alternateCodes]);
 
     expect(findDuplicates(codes)).toEqual([]);
   });
 
   it('has unique till labels', () => {
-    const tillLabels = demoProducts.flatMap((product) => product.tillLabels);
+    const tillLabels = demoProducts.flatMap(product => product.tillLabels);
 
     expect(findDuplicates(tillLabels)).toEqual([]);
   });
 
   it('has unique pictures', () => {
-    const pictures = demoProducts.map((product) => product.picture);
+    const pictures = demoProducts.map(product => product.picture);
 
     expect(findDuplicates(pictures)).toEqual([]);
   });
 
   it('has unique tips', () => {
-    const tips = demoProducts.map((product) => product.tips);
+    const tips = demoProducts.map(product => product.tips);
 
     expect(findDuplicates(tips)).toEqual([]);
   });
@@ -49,21 +49,21 @@ describe('demoProducts', () => {
 
 describe('demoStores', () => {
   it('has unique codes', () => {
-    const codes = demoStores.map((store) => store.code);
+    const codes = demoStores.map(store => store.code);
 
     expect(findDuplicates(codes)).toEqual([]);
   });
 });
 
 describe('demoPostcodes', () => {
-  const postcodes = demoPostcodes.map((entry) => entry.postcode);
+  const postcodes = demoPostcodes.map(entry => entry.postcode);
 
   it('has unique postcodes', () => {
     expect(findDuplicates(postcodes)).toEqual([]);
   });
 
   it('includes the postcode of every store', () => {
-    const storePostcodes = demoStores.map((store) => store.postcode);
+    const storePostcodes = demoStores.map(store => store.postcode);
 
     expect(postcodes).toEqual(expect.arrayContaining(storePostcodes));
   });

@@ -17,7 +17,7 @@ const MONDAY_TO_SATURDAY: Weekday[] = [...MONDAY_TO_FRIDAY, SATURDAY];
 const TUESDAY_TO_SATURDAY: Weekday[] = [TUESDAY, WEDNESDAY, THURSDAY, FRIDAY, SATURDAY];
 
 function createOpeningRanges(days: Weekday[], open: string, close: string): OpeningRange[] {
-  return days.map((day) => ({ day, open, close }));
+  return days.map(day => ({ day, open, close }));
 }
 
 export const demoStores: DemoStore[] = [

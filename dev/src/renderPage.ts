@@ -1,0 +1,12 @@
+import './fonts.css';
+
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+
+export function renderPage(page: ReactNode): void {
+  const container = document.getElementById('root');
+  if (!container) {
+    throw new Error('The page has no element with the id "root"');
+  }
+  createRoot(container).render(page);
+}

@@ -1,0 +1,3 @@
+export * from './memoryApi';
+export * from './memoryStorage';
+export * from './renderApp';

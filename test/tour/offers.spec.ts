@@ -1,0 +1,31 @@
+import { expect, test } from '../support/tour';
+
+test('Home and Offers', async ({ phone, inspectScreen }) => {
+  await phone.launch();
+  await expect(phone.getButton(/usually/).first()).toBeVisible();
+  await inspectScreen('home');
+
+  await phone.openTab('Offers');
+  await inspectScreen('offers');
+
+  await phone
+    .getButton(/usually/)
+    .first()
+    .click();
+  await inspectScreen('offer');
+
+  await phone.tap('Back');
+  await phone.tap(/Change store/);
+  await expect(phone.page.getByRole('radio').first()).toBeVisible();
+  await inspectScreen('store-picker');
+});
+
+test('Offers without data', async ({ phone, inspectScreen }) => {
+  await phone.launch('offers', { network: 'hanging' });
+  await expect(phone.page.getByRole('progressbar').first()).toBeVisible();
+  await inspectScreen('offers-loading');
+
+  await phone.launch('offers', { network: 'offline' });
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await inspectScreen('offers-offline');
+});
