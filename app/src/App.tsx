@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastProvider } from './components/Toast';
 import { CardProvider } from './features/card/CardProvider';
+import { ListProvider } from './features/list/ListProvider';
 import { OfflineContentLoader } from './features/offline/OfflineContentLoader';
 import { createI18n } from './libs/translations/i18n';
 import { AppNavigation } from './navigation/AppNavigation';
@@ -30,7 +31,9 @@ export function App({ services }: { services: Services }): ReactNode {
         <RuntimeProvider runtime={runtime}>
           <ToastProvider>
             <CardProvider>
-              <AppNavigation />
+              <ListProvider>
+                <AppNavigation />
+              </ListProvider>
               <OfflineContentLoader />
             </CardProvider>
           </ToastProvider>

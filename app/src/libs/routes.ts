@@ -6,6 +6,7 @@ export type TabParamList = {
   Offers: undefined;
   Card: undefined;
   Kitchen: { section?: 'recipes' | 'products' } | undefined;
+  List: undefined;
 };
 
 export type RootStackParamList = {
@@ -15,6 +16,24 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Offer: { offerId: string };
   Product: { productId: string };
+  Receipts: undefined;
+  Receipt: { receiptId: string };
+  UseFirst: undefined;
+  Rewards: undefined;
+  Reward: { rewardId: string };
+  PointsHistory: undefined;
+  Draws: undefined;
+  Draw: { drawId: string };
+  DrawRules: { drawId: string };
+  BasketPicker: { drawId: string };
+  ClaimPrize: { drawId: string };
+  Recipe: { recipeId: string; receiptId?: string };
+  RecipePlayback: { recipeId: string; servings: number };
+  RelatedRecipes: { productId: string } | { receiptId: string };
+  Stores: undefined;
+  Store: { storeId: string };
+  EditProfile: undefined;
+  DeleteAccount: undefined;
   StorePicker: undefined;
   Profile: undefined;
   Rules: undefined;

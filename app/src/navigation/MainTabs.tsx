@@ -6,6 +6,7 @@ import type { TabParamList } from '../libs/routes';
 import { CardScreen } from '../screens/Card/CardScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { KitchenScreen } from '../screens/Kitchen/KitchenScreen';
+import { ListScreen } from '../screens/List/ListScreen';
 import { OffersScreen } from '../screens/Offers/OffersScreen';
 import { TabBar } from './TabBar';
 
@@ -22,6 +23,7 @@ export function MainTabs(): ReactNode {
       <Tabs.Screen name="Offers" component={OffersScreen} />
       <Tabs.Screen name="Card" component={CardScreen} />
       <Tabs.Screen name="Kitchen" component={KitchenScreen} />
+      <Tabs.Screen name="List" component={ListScreen} />
     </Tabs.Navigator>
   );
 }

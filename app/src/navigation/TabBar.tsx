@@ -18,6 +18,7 @@ const tabIcons: Record<TabName, { idle: IconName; selected: IconName }> = {
   Offers: { idle: 'pricetags-outline', selected: 'pricetags' },
   Card: { idle: 'qr-code', selected: 'qr-code' },
   Kitchen: { idle: 'restaurant-outline', selected: 'restaurant' },
+  List: { idle: 'checkbox-outline', selected: 'checkbox' },
 };
 
 interface TabButtonProps {

@@ -2,10 +2,17 @@ import type { Route } from '../api';
 import { authRoutes } from '../auth';
 import { cardRoutes } from '../card';
 import { chainRoutes } from '../chain';
+import { drawRoutes } from '../draws';
+import { listRoutes } from '../list';
 import { mediaRoutes } from '../media';
 import { memberRoutes } from '../members';
 import { offerRoutes } from '../offers';
+import { pointsRoutes } from '../points';
+import { privacyRoutes } from '../privacy';
 import { productRoutes } from '../products';
+import { receiptRoutes } from '../receipts';
+import { recipeRoutes } from '../recipes';
+import { rewardRoutes } from '../rewards';
 import { storeRoutes } from '../stores';
 import { tillRoutes } from '../till';
 
@@ -13,10 +20,17 @@ const routeGroups: Record<string, Route>[] = [
   authRoutes,
   cardRoutes,
   chainRoutes,
+  drawRoutes,
+  listRoutes,
   mediaRoutes,
   memberRoutes,
   offerRoutes,
+  pointsRoutes,
+  privacyRoutes,
   productRoutes,
+  receiptRoutes,
+  recipeRoutes,
+  rewardRoutes,
   storeRoutes,
   tillRoutes,
 ];

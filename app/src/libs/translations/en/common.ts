@@ -18,7 +18,7 @@ export const common = {
     server: 'Something went wrong on our side. Please try again.',
     unexpected: 'Something went wrong. Please try again.',
   },
-  tabs: { Home: 'Home', Offers: 'Offers', Card: 'Card', Kitchen: 'Kitchen' },
+  tabs: { Home: 'Home', Offers: 'Offers', Card: 'Card', Kitchen: 'Kitchen', List: 'List' },
   departments: {
     produce: 'Fruit & veg',
     grocery: 'Grocery',

@@ -1,11 +1,31 @@
 import { account } from './account';
 import { card } from './card';
 import { common } from './common';
+import { draws } from './draws';
 import { home } from './home';
 import { legal } from './legal';
+import { list } from './list';
 import { offers } from './offers';
 import { products } from './products';
 import { profile } from './profile';
+import { receipts } from './receipts';
+import { recipes } from './recipes';
+import { rewards } from './rewards';
 import { stores } from './stores';
 
-export const en = { account, card, common, home, legal, offers, products, profile, stores };
+export const en = {
+  account,
+  card,
+  common,
+  draws,
+  home,
+  legal,
+  list,
+  offers,
+  products,
+  profile,
+  receipts,
+  recipes,
+  rewards,
+  stores,
+};

@@ -1,0 +1,3 @@
+export function BasketPickerScreen(): null {
+  return null;
+}

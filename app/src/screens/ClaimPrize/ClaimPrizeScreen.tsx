@@ -1,0 +1,3 @@
+export function ClaimPrizeScreen(): null {
+  return null;
+}

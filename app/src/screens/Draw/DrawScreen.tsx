@@ -1,0 +1,3 @@
+export function DrawScreen(): null {
+  return null;
+}

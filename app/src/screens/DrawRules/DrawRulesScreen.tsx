@@ -1,0 +1,3 @@
+export function DrawRulesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DrawsScreen(): null {
+  return null;
+}

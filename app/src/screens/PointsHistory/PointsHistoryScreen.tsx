@@ -1,0 +1,3 @@
+export function PointsHistoryScreen(): null {
+  return null;
+}

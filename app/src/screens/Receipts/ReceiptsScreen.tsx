@@ -1,0 +1,3 @@
+export function ReceiptsScreen(): null {
+  return null;
+}

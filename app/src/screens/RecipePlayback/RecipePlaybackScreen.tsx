@@ -1,0 +1,3 @@
+export function RecipePlaybackScreen(): null {
+  return null;
+}

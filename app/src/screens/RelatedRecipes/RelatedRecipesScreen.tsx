@@ -1,0 +1,3 @@
+export function RelatedRecipesScreen(): null {
+  return null;
+}

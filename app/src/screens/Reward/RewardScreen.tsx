@@ -1,0 +1,3 @@
+export function RewardScreen(): null {
+  return null;
+}

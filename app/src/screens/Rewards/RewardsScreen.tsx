@@ -1,0 +1,3 @@
+export function RewardsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StoreScreen(): null {
+  return null;
+}

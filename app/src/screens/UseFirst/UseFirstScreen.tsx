@@ -1,0 +1,3 @@
+export function UseFirstScreen(): null {
+  return null;
+}
