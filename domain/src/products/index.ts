@@ -1,3 +1,4 @@
+export * from './inputSchemas';
 export * from './routes';
 export * from './rules';
 export * from './schemas';
