@@ -1,4 +1,4 @@
-import { sizes, type TextVariant } from '@punnet/brand/tokens';
+import { sizes, spacing, type TextVariant } from '@punnet/brand/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -39,6 +39,6 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.touchTarget },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   action: { maxWidth: '45%', justifyContent: 'center' },
 });

@@ -1,5 +1,6 @@
 import MarkDrawing from '@punnet/brand/drawings/mark.svg';
 import { radii, sizes, spacing } from '@punnet/brand/tokens';
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -10,7 +11,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { ScreenFrame } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { createStyles } from '../../libs/theme';
+import { createStyles, useTheme } from '../../libs/theme';
 
 /** The sheet, the header and the system bars together, with text at its usual size. */
 const RESERVED_HEIGHT = 490;
@@ -18,7 +19,8 @@ const MIN_ART_HEIGHT = 150;
 
 export function useArtHeight(): number {
   const { width, height } = useWindowDimensions();
-  return Math.max(MIN_ART_HEIGHT, Math.min(width, height - RESERVED_HEIGHT));
+  const { isLargeText } = useTheme();
+  return isLargeText ? MIN_ART_HEIGHT : clamp(height - RESERVED_HEIGHT, MIN_ART_HEIGHT, width);
 }
 
 interface IntroLayoutProps {

@@ -37,7 +37,7 @@ export const account = {
   marketingConsent: 'Send me news and offers by e-mail',
   acceptRules: 'I accept the programme rules',
   sendCode: 'Send my code',
-  codeTitle: 'Check your e-mail',
+  codeTitle: 'Check your inbox',
   codeMessage: 'Enter the code we sent to {{email}}. It works for {{minutes}} minutes.',
   codeLabel: 'Six-digit code',
   checkingCode: 'Checking your code…',
