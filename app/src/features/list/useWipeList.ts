@@ -1,0 +1,3 @@
+export function useWipeList(): () => Promise<void> {
+  return () => Promise.resolve();
+}
