@@ -1,1 +1,4 @@
+export * from './freshness';
+export * from './lines';
 export * from './routes';
+export * from './schemas';
