@@ -1,4 +1,5 @@
 export * from './distance';
+export * from './inputSchemas';
 export * from './openingHours';
 export * from './routes';
 export * from './schemas';
