@@ -1,3 +1,6 @@
+import { useListStore } from './ListProvider';
+
+/** Removes the member's list from the phone, unsynced changes included. */
 export function useWipeList(): () => Promise<void> {
-  return () => Promise.resolve();
+  return useListStore().wipe;
 }

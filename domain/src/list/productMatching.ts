@@ -1,0 +1,46 @@
+import type { Department, ProductSummary } from '../products';
+import { getNameKey } from './nameKey';
+import type { ListItem } from './schemas';
+
+type NamedProduct = Pick<ProductSummary, 'id' | 'name'>;
+type CatalogueProduct = Pick<ProductSummary, 'id' | 'name' | 'department'>;
+type NamedItem = Pick<ListItem, 'text' | 'productId'>;
+
+interface ProductMatch {
+  /** The linked product, or the one with that very name. A guess must not promise a discount. */
+  productId: string | null;
+  department: Department | null;
+}
+
+export function isItemForProduct(item: NamedItem, product: NamedProduct): boolean {
+  return item.productId
+    ? item.productId === product.id
+    : getNameKey(item.text) === getNameKey(product.name);
+}
+
+function getFirstWord(name: string): string {
+  return getNameKey(name).replace(/ .*/, '');
+}
+
+function getLastWord(name: string): string {
+  return getNameKey(name).replace(/.* /, '');
+}
+
+/** Free text takes the department of a similar product: "eggs" that of "Free-range eggs". */
+export function createProductMatcher(
+  products: CatalogueProduct[],
+): (item: NamedItem) => ProductMatch {
+  const indexByName = (getKey: (name: string) => string): Map<string, CatalogueProduct> =>
+    new Map(products.map(product => [getKey(product.name), product]));
+  const productsById = new Map(products.map(product => [product.id, product]));
+  const productsByName = indexByName(getNameKey);
+  const productsByLastWord = indexByName(getLastWord);
+  const productsByFirstWord = indexByName(getFirstWord);
+
+  return ({ text, productId }) => {
+    const product = productId ? productsById.get(productId) : productsByName.get(getNameKey(text));
+    const noun = getLastWord(text);
+    const similarProduct = product ?? productsByLastWord.get(noun) ?? productsByFirstWord.get(noun);
+    return { productId: product?.id ?? productId, department: similarProduct?.department ?? null };
+  };
+}
