@@ -3,6 +3,7 @@ import type { ServerContext } from '@punnet/server/platform/context';
 import { loadDemoProducts, loadDemoStores } from './loadCatalogue';
 import { loadDemoDrawEntries } from './loadDrawEntries';
 import { loadDemoDraws } from './loadDraws';
+import { loadDemoList } from './loadList';
 import { loadDemoMember } from './loadMember';
 import { loadDemoOffers } from './loadOffers';
 import { loadDemoReceipts } from './loadReceipts';
@@ -22,4 +23,5 @@ export async function loadDemoAccounts(context: ServerContext): Promise<void> {
   const memberId = await loadDemoMember(context);
   await loadDemoReceipts(context, memberId);
   await loadDemoDrawEntries(context, memberId);
+  await loadDemoList(context, memberId);
 }

@@ -1,3 +1,4 @@
+export * from './listHandlers';
 export * from './memoryApi';
 export * from './memoryStorage';
 export * from './renderApp';

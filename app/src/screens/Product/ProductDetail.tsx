@@ -8,7 +8,9 @@ import { Fact } from '../../components/Fact';
 import { Headline } from '../../components/Headline';
 import { HeroPicture, HeroScreen } from '../../components/HeroScreen';
 import type { IconName } from '../../components/Icon';
+import { Footer } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
+import { AddToListButton } from '../../features/list/AddToListButtons';
 import { useMember } from '../../services/useMember';
 import { useChainToday } from '../../services/useServerTime';
 import { FavouriteButton } from './FavouriteButton';
@@ -32,6 +34,11 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
     <HeroScreen
       tint={product.department}
       hero={<HeroPicture image={product.image} tint={product.department} />}
+      footer={
+        <Footer>
+          <AddToListButton product={product} />
+        </Footer>
+      }
       action={member && <FavouriteButton productId={product.id} />}
     >
       <Column gap="sm">
