@@ -21,12 +21,13 @@ create table postcode (
   country text not null,
   code text not null,
   place_name text not null,
-  -- place_name after normalizeSearchText.
+  -- place_name after getPlaceKey.
   search_name text not null,
   lat double precision not null,
   lng double precision not null,
   primary key (code, country, place_name)
 );
+create index on postcode (search_name text_pattern_ops);
 
 create table product (
   id uuid primary key default gen_random_uuid(),

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { getOpeningStatus } from './openingHours';
+import { getOpeningStatus, listLaterExceptions, listWeekHours } from './openingHours';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const schedule = {
@@ -56,4 +56,22 @@ it('has no next opening for a store without hours', () => {
     kind: 'closedToday',
     nextOpening: null,
   });
+});
+
+it("replaces a day's hours in the week with its dated exception", () => {
+  const exceptions = [{ date: '2027-12-25', label: 'Christmas Day', ranges: [] }];
+
+  const week = listWeekHours({ ...schedule, exceptions }, '2027-12-24');
+
+  expect(week.map(day => day.ranges.length)).toEqual([2, 0, 2, 2, 2, 2, 2]);
+  expect(week[1].exceptionLabel).toBe('Christmas Day');
+});
+
+it('lists only the exceptions after the week, in date order', () => {
+  const dates = ['2028-05-01', '2027-11-11', '2027-12-31', '2027-12-30'];
+  const exceptions = dates.map(date => ({ date, label: '', ranges: [] }));
+
+  const days = listLaterExceptions({ ...schedule, exceptions }, '2027-12-24');
+
+  expect(days.map(day => day.date)).toEqual(['2027-12-31', '2028-05-01']);
 });

@@ -1,8 +1,12 @@
+import sortBy from 'lodash/sortBy.js';
+import times from 'lodash/times.js';
+
 import { addDays, getLocalDate, getWeekday, type Instant } from '../calendar';
 import { formatInstant } from '../format';
 import type { Store, TimeRange } from './schemas';
 
 const NEXT_OPENING_SEARCH_DAYS = 90;
+const DAYS_PER_WEEK = 7;
 
 export type StoreSchedule = Pick<Store, 'hours' | 'exceptions' | 'timeZone'>;
 
@@ -11,17 +15,42 @@ export interface Opening {
   time: string;
 }
 
+export interface DayHours {
+  date: string;
+  ranges: TimeRange[];
+  /** Set, though possibly empty, when a dated exception replaces the weekly hours. */
+  exceptionLabel?: string;
+}
+
 export type OpeningStatus =
   | { kind: 'open'; closesAt: string }
   | { kind: 'opensLater'; opensAt: string }
   | { kind: 'closedToday'; nextOpening: Opening | null };
 
 /** The ranges that start on `date`, earliest first. */
-export function getRangesOnDate(schedule: StoreSchedule, date: string): TimeRange[] {
+function getRangesOnDate(schedule: StoreSchedule, date: string): TimeRange[] {
   const weekday = getWeekday(date);
   const exception = schedule.exceptions.find(candidate => candidate.date === date);
   const ranges = exception?.ranges ?? schedule.hours.filter(range => range.day === weekday);
   return [...ranges].sort((first, second) => first.open.localeCompare(second.open));
+}
+
+function getDayHours(schedule: StoreSchedule, date: string): DayHours {
+  const exceptionLabel = schedule.exceptions.find(exception => exception.date === date)?.label;
+  return { date, ranges: getRangesOnDate(schedule, date), exceptionLabel };
+}
+
+/** The hours of the seven days that start on `today`. */
+export function listWeekHours(schedule: StoreSchedule, today: string): DayHours[] {
+  return times(DAYS_PER_WEEK, dayCount => getDayHours(schedule, addDays(today, dayCount)));
+}
+
+/** The exceptions after the days of `listWeekHours`, earliest first. */
+export function listLaterExceptions(schedule: StoreSchedule, today: string): DayHours[] {
+  const firstDate = addDays(today, DAYS_PER_WEEK);
+  return sortBy(schedule.exceptions, 'date')
+    .filter(exception => exception.date >= firstDate)
+    .map(exception => getDayHours(schedule, exception.date));
 }
 
 function isOvernight(range: TimeRange): boolean {

@@ -44,6 +44,18 @@ export const storeSchema = z.object({
 });
 export type Store = z.infer<typeof storeSchema>;
 
+export const listedStoreSchema = storeSchema.extend({ distanceKm: z.number().optional() });
+export type ListedStore = z.infer<typeof listedStoreSchema>;
+
+/** A town or a postcode area. `postcode` tells apart places that share a name. */
+export const placeSchema = z.object({
+  name: z.string(),
+  postcode: z.string(),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+});
+export type Place = z.infer<typeof placeSchema>;
+
 /** Query parameters that say where the caller is. */
 export const locationQuerySchema = z
   .object({

@@ -1,15 +1,23 @@
-import { sortByDistance, storeRoutes } from '@punnet/domain/stores';
+import { searchStores, sortByDistance, storeRoutes } from '@punnet/domain/stores';
 
+import { getOfferSchedule } from '../offers/offerSchedule';
 import type { Feature } from '../platform/feature';
-import { resolveLocation } from './postcodes';
-import { listStores } from './stores';
+import { findPlaces, resolveLocation } from './postcodes';
+import { getStore, listStores } from './stores';
 
 export const storesFeature: Feature = {
   registerRoutes(router, context) {
-    router.handle(storeRoutes.listStores, async ({ query }) => {
+    router.handle(storeRoutes.listStores, async ({ query: { q = '', ...location } }) => {
       const stores = await listStores(context);
-      const origin = await resolveLocation(context.db, query);
-      return { items: origin ? sortByDistance(stores, origin) : stores };
+      const origin = await resolveLocation(context.db, location);
+      const places = q ? await findPlaces(context.db, q, stores) : [];
+      const sortedStores = origin ? sortByDistance(stores, origin) : stores;
+      return { ...searchStores(sortedStores, q, places[0]), places };
+    });
+
+    router.handle(storeRoutes.countStoreOffers, async ({ params }) => {
+      const schedule = await getOfferSchedule(context, await getStore(context, params.id));
+      return { count: schedule.currentOffers.length };
     });
   },
 };
