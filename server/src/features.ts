@@ -8,7 +8,7 @@ import { membersFeature } from './members/feature';
 import { offersFeature } from './offers/feature';
 import type { Feature } from './platform/feature';
 import { pointsFeature } from './points/feature';
-import { privacyFeature } from './privacy/feature';
+import { createPrivacyFeature } from './privacy/feature';
 import { productsFeature } from './products/feature';
 import { receiptsFeature } from './receipts/feature';
 import { recipesFeature } from './recipes/feature';
@@ -16,7 +16,7 @@ import { rewardsFeature } from './rewards/feature';
 import { storesFeature } from './stores/feature';
 import { tillFeature } from './till/feature';
 
-export const features: Feature[] = [
+const dataFeatures: Feature[] = [
   authFeature,
   cardFeature,
   chainFeature,
@@ -26,7 +26,6 @@ export const features: Feature[] = [
   membersFeature,
   offersFeature,
   pointsFeature,
-  privacyFeature,
   productsFeature,
   receiptsFeature,
   recipesFeature,
@@ -34,3 +33,5 @@ export const features: Feature[] = [
   storesFeature,
   tillFeature,
 ];
+
+export const features: Feature[] = [...dataFeatures, createPrivacyFeature(dataFeatures)];

@@ -2,24 +2,21 @@ import { authRoutes } from '@punnet/domain/auth';
 
 import { revokeCardToken } from '../card/tokens';
 import type { Feature } from '../platform/feature';
-import { deleteExpiredSessions, deleteSession } from './sessions';
+import { createIpLimit } from './ipLimit';
+import { deleteExpiredSessions, deleteSession, exportSessions } from './sessions';
 import { signIn } from './signIn';
-import { sendSignInCodeJob } from './signInCodeMail';
-import { deleteExpiredSignInCodes, issueSignInCode } from './signInCodes';
+import { queueCodeMail, sendSignInCodeJob } from './signInCodeMail';
+import { deleteExpiredSignInCodes } from './signInCodes';
 
 export const authFeature: Feature = {
   registerRoutes(router, context) {
-    const { db, clock, jobs, settings } = context;
-    const rateLimit = { max: settings.signInRequestsPerIpPerMinute, timeWindow: '1 minute' };
-    const ipLimit = { config: { rateLimit } };
+    const { db, settings } = context;
+    const ipLimit = createIpLimit(settings);
 
     router.handle(
       authRoutes.requestCode,
       async ({ body }) => {
-        await db.transaction().execute(async transaction => {
-          const codeId = await issueSignInCode(transaction, body.email, clock.now());
-          await jobs.enqueue(transaction, sendSignInCodeJob, [codeId]);
-        });
+        await queueCodeMail(context, body.email, sendSignInCodeJob);
         return {};
       },
       ipLimit,
@@ -40,4 +37,5 @@ export const authFeature: Feature = {
     { name: 'delete-expired-sessions', run: deleteExpiredSessions },
     { name: 'delete-expired-sign-in-codes', run: deleteExpiredSignInCodes },
   ],
+  exportMemberData: exportSessions,
 };

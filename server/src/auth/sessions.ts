@@ -58,6 +58,19 @@ export async function deleteSession(db: Database, sessionHash: Buffer): Promise<
   await db.deleteFrom('session').where('tokenHash', '=', sessionHash).execute();
 }
 
+export async function deleteMemberSessions(db: Database, memberId: string): Promise<void> {
+  await db.deleteFrom('session').where('memberId', '=', memberId).execute();
+}
+
 export async function deleteExpiredSessions({ db, clock }: ServerContext): Promise<void> {
   await db.deleteFrom('session').where('expiresAt', '<=', clock.now()).execute();
+}
+
+export async function exportSessions({ db }: ServerContext, memberId: string): Promise<object> {
+  const sessions = await db
+    .selectFrom('session')
+    .select('expiresAt')
+    .where('memberId', '=', memberId)
+    .execute();
+  return { sessions };
 }

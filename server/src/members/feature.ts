@@ -1,7 +1,9 @@
 import { memberRoutes } from '@punnet/domain/members';
 
 import type { Feature } from '../platform/feature';
+import { exportProfileAndCard } from './memberExport';
 import { getMember, updateMember } from './members';
+import { queueOffersMail, sendOffersMailJob } from './offersMail';
 
 export const membersFeature: Feature = {
   registerRoutes(router, { db }) {
@@ -12,4 +14,7 @@ export const membersFeature: Feature = {
       return getMember(db, caller.memberId);
     });
   },
+  jobs: [sendOffersMailJob],
+  scheduledTasks: [{ name: 'queue-offers-mail', run: queueOffersMail }],
+  exportMemberData: exportProfileAndCard,
 };

@@ -2,11 +2,12 @@ import type { Member } from '@punnet/domain/members';
 
 import type { ServerContext } from '../platform/context';
 import { type MailContent, renderMail } from '../platform/mail/renderMail';
+import { createUnsubscribeUrl } from './unsubscribeLink';
 
 /** `account` mail is always sent: the member would lose something by missing it. */
 export type MailTopic = 'account' | 'offers' | 'draws' | 'rewards';
 
-export interface MemberMail extends Omit<MailContent, 'to'> {
+export interface MemberMail extends Omit<MailContent, 'to' | 'unsubscribeUrl'> {
   memberId: string;
   topic: MailTopic;
 }
@@ -26,7 +27,7 @@ function isTopicEnabled(member: Omit<Member, 'createdAt'>, topic: MailTopic): bo
 
 /** Mails a member, unless they have turned the topic off or deleted their account. */
 export async function sendMemberMail(
-  { db, mailer }: ServerContext,
+  { db, mailer, settings }: ServerContext,
   { memberId, topic, ...content }: MemberMail,
 ): Promise<void> {
   const member = await db
@@ -39,5 +40,6 @@ export async function sendMemberMail(
     return;
   }
   const paragraphs = [`Hello ${member.firstName},`, ...content.paragraphs];
-  await mailer.send(renderMail({ ...content, paragraphs, to: member.email }));
+  const unsubscribeUrl = topic === 'offers' ? createUnsubscribeUrl(settings, memberId) : undefined;
+  await mailer.send(renderMail({ ...content, paragraphs, unsubscribeUrl, to: member.email }));
 }

@@ -89,3 +89,15 @@ export async function updateMember(
     throw error;
   }
 }
+
+export async function markMemberDeleted(db: Database, memberId: string, now: Date): Promise<void> {
+  await db
+    .updateTable('member')
+    .set({ deletionRequestedAt: now })
+    .where('id', '=', memberId)
+    .execute();
+}
+
+export async function deleteMembers(db: Database, memberIds: string[]): Promise<void> {
+  await db.deleteFrom('member').where('id', 'in', memberIds).execute();
+}

@@ -42,7 +42,9 @@ export type Handler<R extends Route> = (
 export interface Router {
   /** Serves a route of the route table, authenticating and validating as it declares. */
   handle: <R extends Route>(route: R, handler: Handler<R>, options?: RouteShorthandOptions) => void;
-  /** For static files, which have no entry in the route table. */
+  /** Plugins that `configure` registers on its router's `http` apply to that router's routes only. */
+  registerScope: (configure: (router: Router) => void) => void;
+  /** For plugins and static files, which have no entry in the route table. */
   http: FastifyInstance;
 }
 
@@ -62,9 +64,7 @@ function createRouteSchema(route: Route): FastifySchema {
   });
 }
 
-export function createRouter(http: FastifyInstance, authenticators: Authenticators): Router {
-  http.decorateRequest('caller', null);
-
+function createScopedRouter(http: FastifyInstance, authenticators: Authenticators): Router {
   function handle<R extends Route>(
     route: R,
     handler: Handler<R>,
@@ -103,5 +103,17 @@ export function createRouter(http: FastifyInstance, authenticators: Authenticato
     });
   }
 
-  return { handle, http };
+  function registerScope(configure: (router: Router) => void): void {
+    void http.register((scope, _options, done) => {
+      configure(createScopedRouter(scope, authenticators));
+      done();
+    });
+  }
+
+  return { handle, registerScope, http };
+}
+
+export function createRouter(http: FastifyInstance, authenticators: Authenticators): Router {
+  http.decorateRequest('caller', null);
+  return createScopedRouter(http, authenticators);
 }
