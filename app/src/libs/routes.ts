@@ -14,7 +14,7 @@ export type RootStackParamList = {
   Welcome: undefined;
   Authentication: { intent: 'signIn' | 'signUp' };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Offer: { offerId: string };
+  Offer: { offerId: string; storeId?: string };
   Product: { productId: string };
   Receipts: undefined;
   Receipt: { receiptId: string };

@@ -1,10 +1,17 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 
+import { usePushMessages } from '../features/notifications/usePushMessages';
+import type { RootStackParamList } from '../libs/routes';
 import { useTheme } from '../libs/theme';
 import { useRuntime } from '../services/runtime';
 import { createLinking } from './linking';
+import { openPath } from './openPath';
 import { RootStack } from './RootStack';
 
 export function AppNavigation(): ReactNode {
@@ -16,6 +23,9 @@ export function AppNavigation(): ReactNode {
   );
   const isDark = colorScheme === 'dark';
 
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  usePushMessages(useCallback(path => openPath(navigationRef, path), [navigationRef]));
+
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -26,7 +36,12 @@ export function AppNavigation(): ReactNode {
   );
 
   return (
-    <NavigationContainer theme={theme} linking={linking} onReady={services.splashScreen.hide}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={services.splashScreen.hide}
+    >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <RootStack initialRouteName={isFirstLaunch ? 'Onboarding' : 'Tabs'} />
     </NavigationContainer>

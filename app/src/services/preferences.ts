@@ -2,9 +2,11 @@ import { z } from 'zod';
 
 import type { StoredValueDefinition } from './storedValue';
 
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
 const preferencesSchema = z.object({
   hasFinishedOnboarding: z.boolean(),
-  appearance: z.enum(['system', 'light', 'dark']),
+  appearance: z.enum(APPEARANCES),
 });
 
 /** Settings of the phone, whoever is signed in. */

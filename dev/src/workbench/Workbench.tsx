@@ -6,6 +6,7 @@ import { ClockPanel } from './ClockPanel';
 import { DevicePanel } from './DevicePanel';
 import { InboxPanel } from './InboxPanel';
 import { type Phone, PhoneFrame } from './PhoneFrame';
+import { PushPanel } from './PushPanel';
 import { TillPanel } from './till/TillPanel';
 
 export function Workbench(): ReactNode {
@@ -31,6 +32,7 @@ export function Workbench(): ReactNode {
               <AccountPanel phone={phone} />
               <DevicePanel device={phone.device} />
               <ClockPanel device={phone.device} />
+              <PushPanel device={phone.device} />
             </div>
             <div className="column">
               <TillPanel phone={phone} />

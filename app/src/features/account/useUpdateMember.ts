@@ -6,6 +6,8 @@ import { useRuntime } from '../../services/runtime';
 export function useUpdateMember(): UseMutationResult<void, Error, MemberUpdate> {
   const { api, session } = useRuntime();
   return useMutation({
+    // Runs updates in series, so that an older response never overwrites a newer one.
+    scope: { id: 'member' },
     async mutationFn(body: MemberUpdate) {
       await session.updateMember(await api.call(memberRoutes.updateAccount, { body }));
     },

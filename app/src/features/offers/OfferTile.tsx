@@ -5,11 +5,18 @@ import { useTranslation } from 'react-i18next';
 
 import { PictureTile } from '../../components/PictureTile';
 import { useChain } from '../../services/useChain';
+import { AddToListIconButton } from '../list/AddToListButtons';
 import { formatOriginAndUnit, formatUnit } from '../products/productText';
 import { DiscountBadge } from './DiscountBadge';
 import { OfferPrice } from './OfferPrice';
 
-export function OfferTile({ offer }: { offer: Offer }): ReactNode {
+interface OfferTileProps {
+  offer: Offer;
+  /** The store that runs the offer, by default the member's. */
+  storeId?: string;
+}
+
+export function OfferTile({ offer, storeId }: OfferTileProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useChain();
   const navigation = useNavigation();
@@ -27,7 +34,8 @@ export function OfferTile({ offer }: { offer: Offer }): ReactNode {
         regularPrice: formatMoney(offer.regularPriceCents),
       })}
       badge={<DiscountBadge offer={offer} />}
-      onPress={() => navigation.navigate('Offer', { offerId: offer.id })}
+      action={<AddToListIconButton product={offer.product} />}
+      onPress={() => navigation.navigate('Offer', { offerId: offer.id, storeId })}
     >
       <OfferPrice offer={offer} />
     </PictureTile>

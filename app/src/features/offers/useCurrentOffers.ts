@@ -30,10 +30,13 @@ function useRefetchOnNewWeek(today: string): void {
   }, [apiCache, weekStart]);
 }
 
-/** Today's offers in the member's store. The phone holds two weeks, so the week turns offline too. */
-export function useCurrentOffers(): Loadable<CurrentOffers> {
+/**
+ * Today's offers in the store `storeId`, by default the member's. The phone holds two weeks, so the
+ * week turns offline too.
+ */
+export function useCurrentOffers(storeId?: string): Loadable<CurrentOffers> {
   const chain = useChain();
-  const storeQuery = useCurrentStore();
+  const storeQuery = useCurrentStore(storeId);
   const store = storeQuery.data;
   const today = useToday(store?.timeZone ?? chain.timeZone);
   const scheduleQuery = useApiQuery(

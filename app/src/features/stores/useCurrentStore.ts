@@ -6,20 +6,20 @@ import { useApiQuery } from '../../services/apiQueries';
 import { useMember } from '../../services/useMember';
 import { usePosition } from './usePosition';
 
-/** The favourite store, else the nearest by position or postcode, else null. */
-export function useCurrentStore(): Loadable<Store | null> {
+/** The store `storeId`, else the favourite, else the nearest by position or postcode, else null. */
+export function useCurrentStore(storeId?: string): Loadable<Store | null> {
   const member = useMember();
-  const favouriteStoreId = member?.favouriteStoreId;
-  const postcode = favouriteStoreId ? undefined : (member?.postcode ?? undefined);
-  const { position, isLocating } = usePosition({ enabled: !favouriteStoreId });
+  const selectedStoreId = storeId ?? member?.favouriteStoreId;
+  const postcode = selectedStoreId ? undefined : (member?.postcode ?? undefined);
+  const { position, isLocating } = usePosition({ enabled: !selectedStoreId });
   const { data, error, refetch } = useApiQuery(storeRoutes.listStores, { query: { postcode } });
 
   const store = useMemo(() => {
     if (!data) {
       return undefined;
     }
-    if (favouriteStoreId) {
-      return data.items.find(candidate => candidate.id === favouriteStoreId) ?? null;
+    if (selectedStoreId) {
+      return data.items.find(candidate => candidate.id === selectedStoreId) ?? null;
     }
     const [firstStore] = position ? sortByDistance(data.items, position) : data.items;
     // Without a distance, the list is only in alphabetical order.
@@ -27,7 +27,7 @@ export function useCurrentStore(): Loadable<Store | null> {
       return firstStore;
     }
     return isLocating ? undefined : null;
-  }, [data, favouriteStoreId, position, isLocating]);
+  }, [data, selectedStoreId, position, isLocating]);
 
   return { data: store, error, refetch };
 }

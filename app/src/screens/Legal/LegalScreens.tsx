@@ -1,3 +1,4 @@
+import { privacyRoutes, PURGE_DEADLINE_DAYS } from '@punnet/domain/privacy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,11 +6,13 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
+import { useServices } from '../../services/runtime';
 import { useChain } from '../../services/useChain';
 
 function LegalDocument({ name }: { name: 'rules' | 'privacy' }): ReactNode {
   const { t } = useTranslation();
   const chain = useChain();
+  const { api } = useServices();
   const sections = t(`legal.${name}`, {
     returnObjects: true,
     companyName: chain.companyName,
@@ -17,6 +20,8 @@ function LegalDocument({ name }: { name: 'rules' | 'privacy' }): ReactNode {
     pointsPerVoucher: chain.pointsPerVoucher,
     voucherValue: chain.formatMoney(chain.voucherValueCents),
     voucherValidityDays: chain.voucherValidityDays,
+    deletionUrl: api.baseUrl + privacyRoutes.getDeletionPage.path,
+    purgeDays: PURGE_DEADLINE_DAYS,
   });
 
   return (

@@ -8,8 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { Fact } from '../../components/Fact';
 import { HeroPicture, HeroScreen } from '../../components/HeroScreen';
+import { Footer } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { AddToListButton } from '../../features/list/AddToListButtons';
 import { DiscountBadge } from '../../features/offers/DiscountBadge';
 import { OfferPrice } from '../../features/offers/OfferPrice';
 import { formatUnit } from '../../features/products/productText';
@@ -25,6 +27,11 @@ export function OfferDetail({ offer, store }: { offer: Offer; store: Store }): R
     <HeroScreen
       tint={offer.department}
       hero={<HeroPicture image={product.image} tint={offer.department} />}
+      footer={
+        <Footer>
+          <AddToListButton product={product} />
+        </Footer>
+      }
     >
       <Column gap="sm">
         <Row wrap gap="sm">

@@ -14,7 +14,7 @@ import { OfferDetail } from './OfferDetail';
 
 export function OfferScreen({ route, navigation }: ScreenProps<'Offer'>): ReactNode {
   const { t } = useTranslation();
-  const query = useCurrentOffers();
+  const query = useCurrentOffers(route.params.storeId);
   const store = query.data?.store;
   const offer = query.data?.offers.find(candidate => candidate.id === route.params.offerId);
 

@@ -26,15 +26,27 @@ export const legal = {
   privacy: [
     {
       heading: 'What we keep',
-      text: '{{companyName}} keeps your e-mail address, first name and choices, and what you do with your card and in the app. We use them to run the programme, and we don’t sell them.',
+      text: '{{companyName}} keeps your e-mail address, first name, postcode and choices, with your receipts, points, rewards, entries, favourites and shopping list. We need them to run the programme you joined. We don’t sell them, and the app has no adverts or trackers.',
     },
     {
       heading: 'Your location',
-      text: 'If you allow it, your position is used to find the nearest store. It is not stored.',
+      text: 'If you allow it, your phone uses its position to find the nearest store. The position stays on your phone and is not stored.',
     },
     {
       heading: 'E-mail',
-      text: 'We send sign-in codes and messages about your account. We send news and offers only if you ask for them.',
+      text: 'We send sign-in codes and messages about your account. We send news and offers only if you ask for them. Stop them in Profile, or with the link in any such e-mail.',
+    },
+    {
+      heading: 'Seeing and changing your data',
+      text: 'In Profile you can correct your details and download everything we hold about you.',
+    },
+    {
+      heading: 'Deleting your data',
+      text: 'We keep your data while you’re a member. Delete your account in Profile, or at {{deletionUrl}}. Your card stops at once, and your data is erased within {{purgeDays}} days. The public record of a draw keeps ticket numbers, with nothing that links them to you.',
+    },
+    {
+      heading: 'Questions and complaints',
+      text: 'Ask {{companyName}} in any store. You can also complain to the data protection authority of your country.',
     },
   ],
 };

@@ -1,0 +1,75 @@
+import { spacing } from '@punnet/brand/tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { ErrorState } from '../../components/ErrorState';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { PlaceSearch } from './usePlaceSearch';
+
+function OtherPlaces({ search }: { search: PlaceSearch }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.places}
+      contentContainerStyle={styles.placesContent}
+    >
+      <Text variant="small" color="muted">
+        {t('stores.otherPlaces')}
+      </Text>
+      {search.otherPlaces.map(place => {
+        const label = t('stores.place', place);
+        return (
+          <Touchable
+            key={label}
+            label={label}
+            onPress={() => search.selectPlace(place)}
+            style={styles.place}
+          >
+            <Chip label={label} />
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+interface PlaceSearchStatusProps {
+  search: PlaceSearch;
+  isUnknownPlace: boolean;
+}
+
+export function PlaceSearchStatus({ search, isUnknownPlace }: PlaceSearchStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const { text, place, otherPlaces, isLoading, error } = search;
+
+  if (place || isLoading) {
+    return (
+      <>
+        <Text aria-live="polite" variant="capitals" color="muted">
+          {place ? t('stores.nearPlace', place) : t('stores.searching')}
+        </Text>
+        {otherPlaces.length > 0 && <OtherPlaces search={search} />}
+      </>
+    );
+  }
+  if (!isUnknownPlace) {
+    return null;
+  }
+  if (error) {
+    return <ErrorState isInline error={error} onRetry={search.retry} />;
+  }
+  return <Notice icon="help-circle-outline" message={t('stores.unknownPlace', { text })} />;
+}
+
+const styles = StyleSheet.create({
+  places: { marginHorizontal: -spacing.gutter },
+  placesContent: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  place: { justifyContent: 'center' },
+});

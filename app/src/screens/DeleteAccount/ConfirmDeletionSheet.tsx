@@ -1,0 +1,62 @@
+import { privacyRoutes } from '@punnet/domain/privacy';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import noop from 'lodash/noop';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
+import { Text } from '../../components/Text';
+import { useToast } from '../../components/Toast';
+import { useWipeList } from '../../features/list/useWipeList';
+import { getErrorMessage } from '../../libs/apiError';
+import { useRuntime } from '../../services/runtime';
+
+interface ConfirmDeletionSheetProps {
+  email: string;
+  onClose: () => void;
+}
+
+export function ConfirmDeletionSheet({ email, onClose }: ConfirmDeletionSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const navigation = useNavigation();
+  const { api, session } = useRuntime();
+  const wipeList = useWipeList();
+
+  const deletion = useMutation({
+    async mutationFn() {
+      await api.call(privacyRoutes.deleteAccount);
+      await wipeList();
+      await session.clear();
+    },
+    onSuccess() {
+      navigation.reset({ routes: [{ name: 'Tabs' }] });
+      toast.show({ message: t('profile.deletion.done') });
+    },
+  });
+
+  return (
+    <BottomSheet
+      title={t('profile.deletion.confirmTitle')}
+      onClose={deletion.isPending ? noop : onClose}
+    >
+      <Text color="muted">{t('profile.deletion.confirmMessage', { email })}</Text>
+      <FieldError message={deletion.isError ? getErrorMessage(deletion.error, t) : undefined} />
+      <Button
+        variant="destructive"
+        label={t('profile.deletion.confirm')}
+        isBusy={deletion.isPending}
+        onPress={deletion.mutate}
+      />
+      <Button
+        variant="outline"
+        label={t('profile.deletion.keep')}
+        isDisabled={deletion.isPending}
+        onPress={onClose}
+      />
+    </BottomSheet>
+  );
+}

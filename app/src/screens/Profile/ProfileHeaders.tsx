@@ -1,0 +1,89 @@
+import { radii } from '@punnet/brand/tokens';
+import { formatNumber } from '@punnet/domain/format';
+import type { Member } from '@punnet/domain/members';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Figures } from '../../components/Figures';
+import { Icon } from '../../components/Icon';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { JoinButtons } from '../../features/account/MembersOnly';
+import { useCard } from '../../features/card/CardProvider';
+import { useFavouriteIds } from '../../features/products/useFavouriteIds';
+import { createStyles } from '../../libs/theme';
+
+const AVATAR_SIZE = 80;
+
+function formatCount(count: number | undefined): string {
+  return count === undefined ? '–' : formatNumber(count);
+}
+
+function Identity({ title, detail }: { title: string; detail: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="xs">
+      <View style={styles.avatar}>
+        <Icon name="person-outline" size={36} color="brandText" />
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="muted" align="center">
+        {detail}
+      </Text>
+    </Column>
+  );
+}
+
+export function GuestHeader(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Identity title={t('profile.joinTitle')} detail={t('profile.joinMessage')} />
+      <Column gap="sm">
+        <JoinButtons />
+      </Column>
+    </>
+  );
+}
+
+export function MemberHeader({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { card } = useCard();
+  const favouriteIds = useFavouriteIds().data;
+
+  return (
+    <Column gap="xs">
+      <Identity title={member.firstName} detail={member.email} />
+      <Button
+        variant="link"
+        isCompact
+        label={t('profile.edit')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <Figures
+        figures={[
+          { label: t('profile.points'), value: formatCount(card?.points) },
+          { label: t('profile.favourites'), value: formatCount(favouriteIds?.length) },
+        ]}
+      />
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  avatar: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.peach,
+  },
+}));
