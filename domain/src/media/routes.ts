@@ -12,4 +12,13 @@ export const mediaRoutes = {
     params: z.object({ key: z.union([imageKeySchema, videoKeySchema]) }),
     response: z.object({ url: z.string() }),
   }),
+  getVideoPlayer: defineRoute({
+    method: 'GET',
+    path: '/media/:key/player',
+    access: 'guest',
+    summary: 'Get a web page that plays a video',
+    params: z.object({ key: videoKeySchema }),
+    response: z.string(),
+    responseType: 'text/html',
+  }),
 };

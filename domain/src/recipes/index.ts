@@ -1,1 +1,7 @@
+export * from './countdown';
+export * from './ingredients';
+export * from './inputSchema';
+export * from './purchaseMatches';
 export * from './routes';
+export * from './schemas';
+export * from './selection';

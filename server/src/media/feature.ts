@@ -7,6 +7,7 @@ import type { Feature } from '../platform/feature';
 import { createNotFoundError } from '../platform/http/httpError';
 import { getMediaFileName, MEDIA_FILE_PREFIX } from '../platform/media/mediaPaths';
 import { hasMedia } from '../platform/media/mediaStore';
+import { renderVideoPlayerPage } from './videoPlayerPage';
 
 export const mediaFeature: Feature = {
   registerRoutes(router, { settings }) {
@@ -24,6 +25,13 @@ export const mediaFeature: Feature = {
         throw createNotFoundError('picture or video');
       }
       return { url: settings.publicUrl + MEDIA_FILE_PREFIX + getMediaFileName(params.key) };
+    });
+
+    router.handle(mediaRoutes.getVideoPlayer, ({ params }) => {
+      if (!hasMedia(settings.mediaDirectory, params.key)) {
+        throw createNotFoundError('video');
+      }
+      return renderVideoPlayerPage(params.key);
     });
   },
 };

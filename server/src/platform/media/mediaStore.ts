@@ -6,10 +6,16 @@ import path from 'node:path';
 import { IMAGE_SIZES, type ImageSize } from '@punnet/domain/media';
 import sharp from 'sharp';
 
+import { HttpError } from '../http/httpError';
 import { getImageFileName, getMediaFileName } from './mediaPaths';
 
 // The largest comes last, since its file marks the picture as complete.
 const RENDITION_ORDER: ImageSize[] = ['small', 'medium', 'large'];
+const QUICKTIME_BRAND = 'qt  ';
+
+function hashContent(content: Buffer): string {
+  return hash('sha256', content).slice(0, 24);
+}
 
 export function hasMedia(mediaDirectory: string, key: string): boolean {
   return existsSync(path.join(mediaDirectory, getMediaFileName(key)));
@@ -33,7 +39,7 @@ function renderRendition(content: Buffer, size: ImageSize): Promise<Buffer> {
 
 /** Stores a picture in every size, without its metadata, and returns its key. */
 export async function storeImage(mediaDirectory: string, content: Buffer): Promise<string> {
-  const contentHash = hash('sha256', content).slice(0, 24);
+  const contentHash = hashContent(content);
   const cutoutKey = `cutout-${contentHash}`;
   const photoKey = `photo-${contentHash}`;
   const existingKey = [cutoutKey, photoKey].find(key => hasMedia(mediaDirectory, key));
@@ -46,6 +52,25 @@ export async function storeImage(mediaDirectory: string, content: Buffer): Promi
   for (const size of RENDITION_ORDER) {
     const filePath = path.join(mediaDirectory, getImageFileName(key, size));
     await writeFileAtomically(filePath, await renderRendition(content, size));
+  }
+  return key;
+}
+
+// Checks box names only: `ftyp` opens an MP4 or QuickTime file, and `avcC` configures H.264.
+function isH264Mp4(content: Buffer): boolean {
+  const firstBoxType = content.toString('latin1', 4, 8);
+  const majorBrand = content.toString('latin1', 8, 12);
+  return firstBoxType === 'ftyp' && majorBrand !== QUICKTIME_BRAND && content.includes('avcC');
+}
+
+/** Stores a video unchanged and returns its key. Only H.264 in MP4 plays on every phone. */
+export async function storeVideo(mediaDirectory: string, content: Buffer): Promise<string> {
+  if (!isH264Mp4(content)) {
+    throw new HttpError(422, 'unsupported_video', 'Export the video as an MP4 file with H.264.');
+  }
+  const key = `video-${hashContent(content)}`;
+  if (!hasMedia(mediaDirectory, key)) {
+    await writeFileAtomically(path.join(mediaDirectory, getMediaFileName(key)), content);
   }
   return key;
 }
