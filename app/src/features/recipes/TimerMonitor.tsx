@@ -1,0 +1,30 @@
+import { SECOND_MS } from '@punnet/domain/calendar';
+import { createCountdown, getRemainingSeconds, startCountdown } from '@punnet/domain/recipes';
+import type { ReactNode } from 'react';
+
+import { useDeviceValue } from '../../services/runtime';
+import { useServerTime } from '../../services/useServerTime';
+import { TimerAlert } from './TimerAlert';
+import type { TimerStore } from './timerStore';
+
+const EXTENSION = createCountdown(60);
+
+/** Watches the clock, and shows the alerts of finished timers one at a time. */
+export function TimerMonitor({ store }: { store: TimerStore }): ReactNode {
+  const now = useServerTime(SECOND_MS);
+  const timer = useDeviceValue(store).find(
+    ({ countdown }) => getRemainingSeconds(countdown, now) === 0,
+  );
+
+  if (!timer) {
+    return null;
+  }
+  return (
+    <TimerAlert
+      key={`${timer.recipeId}/${timer.stepOrder}`}
+      timer={timer}
+      onExtend={() => store.saveTimer({ ...timer, countdown: startCountdown(EXTENSION, now) })}
+      onDismiss={() => store.removeTimer(timer)}
+    />
+  );
+}

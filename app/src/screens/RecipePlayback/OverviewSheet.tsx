@@ -1,0 +1,47 @@
+import { listIngredientTotals, type Recipe } from '@punnet/domain/recipes';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '../../components/BottomSheet';
+import { Column } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { StepSummary } from '../../features/recipes/StepSummary';
+import { IngredientChips } from './IngredientChips';
+
+interface OverviewSheetProps {
+  recipe: Recipe;
+  servings: number;
+  currentOrder: number;
+  onSelect: (order: number) => void;
+  onClose: () => void;
+}
+
+export function OverviewSheet({
+  recipe,
+  servings,
+  currentOrder,
+  onSelect,
+  onClose,
+}: OverviewSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet title={t('recipes.playback.overview')} onClose={onClose}>
+      <Text variant="capitals" color="muted">
+        {t('recipes.servings', { count: servings })}
+      </Text>
+      <IngredientChips ingredients={listIngredientTotals(recipe, servings)} />
+      <Column>
+        {recipe.steps.map(step => (
+          <Touchable
+            key={step.order}
+            label={t('recipes.playback.goToStep', { order: step.order, text: step.text })}
+            onPress={() => onSelect(step.order)}
+          >
+            <StepSummary step={step} isCurrent={step.order === currentOrder} />
+          </Touchable>
+        ))}
+      </Column>
+    </BottomSheet>
+  );
+}
