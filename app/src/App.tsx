@@ -6,6 +6,7 @@ import { ToastProvider } from './components/Toast';
 import { CardProvider } from './features/card/CardProvider';
 import { ListProvider } from './features/list/ListProvider';
 import { OfflineContentLoader } from './features/offline/OfflineContentLoader';
+import { RecipeTimersProvider } from './features/recipes/RecipeTimersProvider';
 import { createI18n } from './libs/translations/i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { Services } from './services/device';
@@ -32,7 +33,9 @@ export function App({ services }: { services: Services }): ReactNode {
           <ToastProvider>
             <CardProvider>
               <ListProvider>
-                <AppNavigation />
+                <RecipeTimersProvider>
+                  <AppNavigation />
+                </RecipeTimersProvider>
               </ListProvider>
               <OfflineContentLoader />
             </CardProvider>

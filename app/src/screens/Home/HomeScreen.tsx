@@ -6,6 +6,7 @@ import { Screen, ScrollBody } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { TabToolbar } from '../../components/Toolbar';
 import { useCard } from '../../features/card/CardProvider';
+import { SeasonalRecipesSection } from '../../features/recipes/SeasonalRecipesSection';
 import { useMember } from '../../services/useMember';
 import { Greeting } from './Greeting';
 import { JoinBanner } from './JoinBanner';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactNode {
           <Greeting />
           {member ? <OffersSection /> : <JoinBanner />}
         </Column>
+        <SeasonalRecipesSection />
       </ScrollBody>
     </Screen>
   );

@@ -11,6 +11,7 @@ import type { IconName } from '../../components/Icon';
 import { Footer } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { AddToListButton } from '../../features/list/AddToListButtons';
+import { ProductRecipesSection } from '../../features/recipes/ProductRecipesSection';
 import { useMember } from '../../services/useMember';
 import { useChainToday } from '../../services/useServerTime';
 import { FavouriteButton } from './FavouriteButton';
@@ -69,6 +70,7 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
         <Fact icon="earth-outline" label={t('offers.origin')} value={product.origin} />
       )}
       {!product.isArchived && <PriceFact product={product} />}
+      <ProductRecipesSection productId={product.id} />
     </HeroScreen>
   );
 }
