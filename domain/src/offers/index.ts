@@ -1,4 +1,5 @@
 export * from './inputSchemas';
+export * from './overlap';
 export * from './routes';
 export * from './rules';
 export * from './schemas';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema } from '../api';
 import { centsInputSchema, createRequiredTextSchema } from '../forms';
+import { imageKeySchema } from '../media';
 import { DEPARTMENTS, productAdviceSchema, storagePlaceSchema } from './schemas';
 
 const productCodeSchema = createRequiredTextSchema(40, 'Enter the product’s code.');
@@ -30,7 +31,7 @@ export const productInputSchema = z.object({
   ),
   shelfLifeDays: createCountSchema(0, 3650).nullable(),
   freezerMonths: createCountSchema(1, 60).nullable(),
-  imageKey: createTextSchema(100).nullable(),
+  imageKey: imageKeySchema.nullable(),
   isArchived: z.boolean('Choose yes or no.'),
   /** Other codes and labels by which tills name this product. */
   alternateCodes: z.array(productCodeSchema).max(200, 'Use at most 200 codes.'),

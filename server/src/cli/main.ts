@@ -3,9 +3,10 @@ import { migrateDatabase } from '../platform/database/migrate';
 import { OperatorError, runCommand } from '../platform/operatorError';
 import { loadEnvironment, parseDataSettings } from '../platform/settings';
 import type { AdminCommand, DatabaseContext } from './command';
+import { importCommand } from './importCommand';
 import { tillKeyCommand } from './tillKeyCommand';
 
-const commands: AdminCommand[] = [tillKeyCommand];
+const commands: AdminCommand[] = [importCommand, tillKeyCommand];
 
 async function withDatabase(run: (context: DatabaseContext) => Promise<void>): Promise<void> {
   const settings = parseDataSettings(loadEnvironment());
