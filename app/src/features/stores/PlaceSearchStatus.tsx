@@ -8,6 +8,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { formatPlace } from './storeText';
 import type { PlaceSearch } from './usePlaceSearch';
 
 function OtherPlaces({ search }: { search: PlaceSearch }): ReactNode {
@@ -24,7 +25,7 @@ function OtherPlaces({ search }: { search: PlaceSearch }): ReactNode {
         {t('stores.otherPlaces')}
       </Text>
       {search.otherPlaces.map(place => {
-        const label = t('stores.place', place);
+        const label = formatPlace(place);
         return (
           <Touchable
             key={label}
@@ -53,7 +54,7 @@ export function PlaceSearchStatus({ search, isUnknownPlace }: PlaceSearchStatusP
     return (
       <>
         <Text aria-live="polite" variant="capitals" color="muted">
-          {place ? t('stores.nearPlace', place) : t('stores.searching')}
+          {place ? t('stores.nearPlace', { place: formatPlace(place) }) : t('stores.searching')}
         </Text>
         {otherPlaces.length > 0 && <OtherPlaces search={search} />}
       </>

@@ -1,5 +1,5 @@
 import { formatNumber } from '@punnet/domain/format';
-import type { Store } from '@punnet/domain/stores';
+import type { Place, Store } from '@punnet/domain/stores';
 import type { TFunction } from 'i18next';
 import round from 'lodash/round';
 
@@ -10,4 +10,8 @@ export function formatDistance(distanceKm: number, t: TFunction): string {
 
 export function listAddressLines(store: Store): string[] {
   return [...store.addressLines, `${store.postcode} ${store.city}`];
+}
+
+export function formatPlace(place: Place): string {
+  return `${place.name} (${place.postcode})`;
 }

@@ -17,7 +17,7 @@ import { Text } from '../../components/Text';
 import { createStyles } from '../../libs/theme';
 import { useToday } from '../../services/useServerTime';
 
-const MAX_LATER_EXCEPTION_COUNT = 4;
+const MAX_LATER_EXCEPTION_COUNT = 3;
 
 interface DayRowProps {
   title: string;

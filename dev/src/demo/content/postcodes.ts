@@ -3,6 +3,7 @@ import type { DemoPostcode } from './types';
 /** Coordinates are the approximate centre of each town or district. */
 export const demoPostcodes: DemoPostcode[] = [
   { postcode: '06000', placeName: 'Nice', lat: 43.703, lng: 7.266 },
+  { postcode: '11310', placeName: 'Saint-Denis', lat: 43.36, lng: 2.22 },
   { postcode: '13001', placeName: 'Marseille 1er', lat: 43.3, lng: 5.383 },
   { postcode: '13007', placeName: 'Marseille 7e', lat: 43.283, lng: 5.362 },
   { postcode: '13100', placeName: 'Aix-en-Provence', lat: 43.529, lng: 5.447 },
@@ -51,4 +52,5 @@ export const demoPostcodes: DemoPostcode[] = [
   { postcode: '76000', placeName: 'Rouen', lat: 49.443, lng: 1.099 },
   { postcode: '83000', placeName: 'Toulon', lat: 43.124, lng: 5.928 },
   { postcode: '87000', placeName: 'Limoges', lat: 45.833, lng: 1.261 },
+  { postcode: '93200', placeName: 'Saint-Denis', lat: 48.936, lng: 2.357 },
 ];

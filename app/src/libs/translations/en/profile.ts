@@ -13,7 +13,7 @@ export const profile = {
   notifications: 'Notifications',
   notifyOffers: 'Weekly offers',
   notifyOffersDetail: 'Your store’s new prices, each Monday',
-  notifyOffersWithoutConsent: 'To get these by e-mail, also turn on “News and offers by e-mail”',
+  notifyOffersWithoutConsent: 'For the e-mail, turn on news and offers too',
   notifyDraws: 'Draws and contests',
   notifyDrawsDetail: 'News of the draws you enter',
   notifyRewards: 'Vouchers and gifts',
