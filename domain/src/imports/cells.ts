@@ -33,6 +33,15 @@ export function parseDate(text: string): string {
   return date.format('YYYY-MM-DD');
 }
 
+export function parseLine(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
+/** `kg` and `each` are keywords. Any other unit is free text, such as `1 L bottle`. */
+export function parseUnit(text: string): string {
+  return /^(kg|each)\.?$/i.exec(text)?.[1]?.toLowerCase() ?? parseLine(text);
+}
+
 export function parseBoolean(text: string): boolean {
   if (/^(yes|y|true|1|oui|vrai)$/i.test(text)) {
     return true;

@@ -4,7 +4,9 @@ import memoize from 'lodash/memoize.js';
 import { formatMoney } from '../format';
 import { CellError } from './cellError';
 
-const DECIMAL_PATTERN = /^[+-]?\d*[.,]?\d+$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+|\d*[.,]\d+)(e[+-]?\d+)?$/i;
+// No exponent, since scientific notation rounds a price.
+const AMOUNT_PATTERN = /^[+-]?(\d+|\d*[.,]\d+)$/;
 const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // The decimal separator must differ from the thousands separator.
 const GROUPED_NUMBER_PATTERN = /^[1-9]\d{0,2}([ .,'’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
@@ -43,7 +45,7 @@ export function parseCount(text: string): number {
 
 export function parseCents(text: string, currency: string): number {
   const amount = removeThousandsSeparators(text.replace(getCurrencyPattern(currency), ''));
-  if (!DECIMAL_PATTERN.test(amount)) {
+  if (!AMOUNT_PATTERN.test(amount)) {
     throw new CellError(text, `isn’t an amount in ${currency}. Write it like 4.20 or 4,20.`);
   }
   if (FRACTIONAL_CENTS_PATTERN.test(amount)) {

@@ -14,7 +14,7 @@ describe('products', () => {
   const importProducts = (...lines: string[]) => importFile(server, 'products', lines);
 
   test('a new product is saved with its codes and labels', async () => {
-    await importProducts(HEADER, '0042,Figs,Produce,kg,6.50,942|943,FIGUE NOIRE');
+    await importProducts(HEADER, '0042,Figs,Produce,Kg.,6.50,942|943,FIGUE NOIRE');
 
     expect(await selectProductRecords(server.db)).toMatchObject([
       {

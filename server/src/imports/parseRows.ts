@@ -1,10 +1,10 @@
-import { type Cell, CellError, type ImportError } from '@punnet/domain/imports';
+import { type Cell, CellError, type ImportError, parseLine } from '@punnet/domain/imports';
 import get from 'lodash/get.js';
 import set from 'lodash/set.js';
 import uniqBy from 'lodash/uniqBy.js';
 import type { z } from 'zod';
 
-import type { Column } from './columns';
+import type { ColumnParser } from './columns';
 import type { TableRow } from './files/table';
 
 /** Excel's own limit. */
@@ -12,7 +12,7 @@ const MAX_CELL_LENGTH = 32_767;
 const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 interface RowParser<Input, Context> {
-  columns: Column<Input, Context>[];
+  columns: ColumnParser<Context>[];
   context: Context;
   schema: z.ZodType<Input>;
   /** Adds stored or default values for the fields that a row does not set. */
@@ -24,7 +24,12 @@ export interface ParsedRow<Input> {
   input: Input;
 }
 
-function parseCell<Context>(cell: Cell, column: Column<never, Context>, context: Context): unknown {
+export interface ParseResult<Input> {
+  rows: ParsedRow<Input>[];
+  errors: ImportError[];
+}
+
+function parseCell<Context>(cell: Cell, column: ColumnParser<Context>, context: Context): unknown {
   if (cell.text === '') {
     return column.emptyValue;
   }
@@ -34,7 +39,7 @@ function parseCell<Context>(cell: Cell, column: Column<never, Context>, context:
   if (FORMULA_ERROR_PATTERN.test(cell.text)) {
     throw new CellError(cell.text, 'is a formula’s error. Correct the formula.');
   }
-  return column.parse ? column.parse(cell, context) : cell.text;
+  return column.parse ? column.parse(cell, context) : parseLine(cell.text);
 }
 
 function parseCells<Input, Context>(
@@ -63,7 +68,7 @@ function parseCells<Input, Context>(
 function describeIssue(
   issue: z.core.$ZodIssue,
   fields: object,
-  columns: Column<never, never>[],
+  columns: ColumnParser<never>[],
 ): Pick<ImportError, 'column' | 'message'> {
   const field = issue.path.filter(key => typeof key === 'string').join('.');
   return {
@@ -76,7 +81,7 @@ function describeIssue(
 export function parseRows<Input, Context>(
   tableRows: TableRow[],
   parser: RowParser<Input, Context>,
-): { rows: ParsedRow<Input>[]; errors: ImportError[] } {
+): ParseResult<Input> {
   const rows: ParsedRow<Input>[] = [];
   const errors: ImportError[] = [];
 

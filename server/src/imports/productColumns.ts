@@ -9,6 +9,7 @@ import {
   parseCount,
   parseList,
   parseMonths,
+  parseUnit,
 } from '@punnet/domain/imports';
 import { productAdviceSchema, type ProductInput } from '@punnet/domain/products';
 import snakeCase from 'lodash/snakeCase.js';
@@ -54,7 +55,12 @@ export const productColumns: ProductColumn[] = [
     parse: ({ text }) => text.toLowerCase(),
     format: product => product.department,
   },
-  { name: 'unit', field: 'unit', format: product => product.unit },
+  {
+    name: 'unit',
+    field: 'unit',
+    parse: ({ text }) => parseUnit(text),
+    format: product => product.unit,
+  },
   {
     name: 'price',
     field: 'priceCents',
@@ -65,6 +71,8 @@ export const productColumns: ProductColumn[] = [
   {
     name: 'description',
     field: 'description',
+    // Keeps its line breaks.
+    parse: ({ text }) => text,
     emptyValue: '',
     format: product => product.description,
   },

@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { beforeEach, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 
@@ -66,6 +66,12 @@ test('row numbers count titles and empty rows, and a multi-line cell once', asyn
   expect(errors).toMatchObject([{ row: 5, column: 'price' }]);
 });
 
+test('a line break in a one-line field becomes a space', async () => {
+  const bytes = Buffer.from(CLEAN_FILE.replace('Comté', '"Comté\r\n18 months"'));
+
+  expect(await importValues(bytes)).toMatchObject([{ title: 'Comté 18 months' }]);
+});
+
 test('unknown columns are reported', async () => {
   const preview = await importFile(server, 'offers', [`${OFFER_HEADER},Buyer`, `${ROW},Ana`]);
 
@@ -96,6 +102,16 @@ test('reads a workbook’s dates, floats and padded codes from the sheet with th
   expect(await importValues(bytes)).toEqual([EXPECTED_VALUES]);
 });
 
+test('a workbook’s error cell is not read as empty', async () => {
+  const rows = [SHEET_ROWS[0], [...SHEET_ROWS[1], true]];
+  const entries = unzipSync(await writeExcelFile(rows).toBuffer());
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  const sheetXml = strFromU8(entries[sheetPath]).replace('t="b"><v>1', 't="e"><v>#N/A');
+  const archive = zipSync({ ...entries, [sheetPath]: Buffer.from(sheetXml) });
+
+  expect(await getErrorMessage(Buffer.from(archive))).toContain('“#N/A” is a formula’s error');
+});
+
 test('refuses a workbook with two sheets of offers', async () => {
   const sheets = ['Week 1', 'Week 2'].map(sheet => ({ sheet, data: SHEET_ROWS }));
   const bytes = await writeExcelFile(sheets).toBuffer();
@@ -122,7 +138,8 @@ test('refuses a workbook that unpacks to more than 100 MB', async () => {
 });
 
 test('refuses a workbook with a value far outside the table', async () => {
-  const bytes = await writeExcelFile([...SHEET_ROWS, [...Array(16_383).fill(null), 1]]).toBuffer();
+  const distantRow = [...Array(16_383).fill(null), 1];
+  const bytes = await writeExcelFile([...Array(199).fill([]), distantRow]).toBuffer();
 
-  expect(await getErrorMessage(bytes)).toContain('XFD3');
+  expect(await getErrorMessage(bytes)).toContain('XFD200');
 });

@@ -1,72 +1,66 @@
 import { createRequiredTextSchema } from '@punnet/domain/forms';
-import type { ImportError } from '@punnet/domain/imports';
+import { parseDecimal } from '@punnet/domain/imports';
 import { normalizePostcode, storeInputSchema } from '@punnet/domain/stores';
-import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 
-import type { ParsedRow } from '../parseRows';
+import type { ColumnParser } from '../columns';
+import { type ParseResult, parseRows } from '../parseRows';
 import { assertUtf8, parseCsv } from './csv';
 import { FileError } from './fileError';
+import { createCell } from './sheet';
 
-const COLUMN_INDEXES = { country: 0, code: 1, placeName: 2, lat: 9, lng: 10 };
+/** The twelfth column, accuracy, is often empty and may have been trimmed away. */
+const MIN_COLUMN_COUNT = 11;
 
-const degreesSchema = z
-  .string()
-  .trim()
-  .regex(/^-?\d+([.,]\d+)?(e-\d+)?$/i, 'Enter degrees such as 45.77.')
-  .transform(text => Number(text.replace(',', '.')));
+const columns: (ColumnParser<undefined> & { index: number })[] = [
+  { index: 0, name: 'country', field: 'country' },
+  { index: 1, name: 'postcode', field: 'code', parse: ({ text }) => normalizePostcode(text) },
+  { index: 2, name: 'place', field: 'placeName' },
+  { index: 9, name: 'lat', field: 'lat', parse: ({ text }) => parseDecimal(text) },
+  { index: 10, name: 'lng', field: 'lng', parse: ({ text }) => parseDecimal(text) },
+];
 
 const placeSchema = z.object({
   country: z
     .string()
-    .trim()
     .toUpperCase()
     .regex(/^[A-Z]{2}$/, 'Enter a two-letter country code such as FR.'),
-  code: createRequiredTextSchema(20, 'Enter the postcode.').transform(normalizePostcode),
-  placeName: createRequiredTextSchema(180, 'Enter the name of the place.').normalize(),
-  lat: degreesSchema.pipe(storeInputSchema.shape.lat),
-  lng: degreesSchema.pipe(storeInputSchema.shape.lng),
+  code: createRequiredTextSchema(20, 'Enter the postcode.'),
+  placeName: createRequiredTextSchema(180, 'Enter the name of the place.'),
+  lat: storeInputSchema.shape.lat,
+  lng: storeInputSchema.shape.lng,
 });
 type Place = z.infer<typeof placeSchema>;
 
-/** Reads a GeoNames postcode file: 12 tab-separated columns, with no header and no quoting. */
-export function readGeonamesFile(bytes: Buffer): {
-  rows: ParsedRow<Place>[];
-  errors: ImportError[];
-} {
-  assertUtf8(bytes);
-  const rows: ParsedRow<Place>[] = [];
-  const errors: ImportError[] = [];
-
-  function collectRecord(texts: string[], rowNumber: number): void {
-    if (texts.length <= COLUMN_INDEXES.lng) {
-      throw new FileError(
-        'This isn’t a row of a GeoNames postcode file, which has 12 columns separated by tabs.',
-        rowNumber,
-      );
-    }
-    const result = placeSchema.safeParse(mapValues(COLUMN_INDEXES, index => texts[index]));
-    if (result.success) {
-      rows.push({ rowNumber, input: result.data });
-      return;
-    }
-    for (const { path, message } of result.error.issues) {
-      errors.push({ row: rowNumber, column: path.join('.'), message });
-    }
+function parseRecord(texts: string[], rowNumber: number): ParseResult<Place> {
+  if (texts.length < MIN_COLUMN_COUNT) {
+    throw new FileError(
+      'This isn’t a row of a GeoNames postcode file, which has 12 columns separated by tabs.',
+      rowNumber,
+    );
   }
+  const cells = new Map(columns.map(({ name, index }) => [name, createCell(texts[index] ?? '')]));
+  return parseRows([{ rowNumber, cells }], { columns, context: undefined, schema: placeSchema });
+}
 
+/** Reads a GeoNames postcode file: 12 tab-separated columns, with no header and no quoting. */
+export function readGeonamesFile(bytes: Buffer): ParseResult<Place> {
+  assertUtf8(bytes);
+  const result: ParseResult<Place> = { rows: [], errors: [] };
   parseCsv(bytes, {
     delimiter: '\t',
     quote: false,
     skip_records_with_empty_values: true,
     // Returning null keeps the unused columns of a million rows out of memory.
     on_record(texts, { lines }) {
-      collectRecord(texts, lines);
+      const { rows, errors } = parseRecord(texts, lines);
+      result.rows.push(...rows);
+      result.errors.push(...errors);
       return null;
     },
   });
-  if (rows.length === 0 && errors.length === 0) {
+  if (result.rows.length === 0 && result.errors.length === 0) {
     throw new FileError('This file is empty.');
   }
-  return { rows, errors };
+  return result;
 }

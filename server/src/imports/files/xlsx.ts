@@ -1,5 +1,6 @@
 import type { Cell } from '@punnet/domain/imports';
-import { strFromU8, type Unzipped, unzipSync, zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
+import mapValues from 'lodash/mapValues.js';
 import readExcelFile, { type CellValue } from 'read-excel-file/node';
 
 import { FileError } from './fileError';
@@ -10,19 +11,20 @@ const MAX_UNPACKED_MEGABYTES = 100;
 /** Excel shows 15 significant digits. Any beyond are floating-point error. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
-// read-excel-file does not report number formats, and it allocates every cell up to the last row
-// and column that hold a value. These patterns find both cases in the XML.
+const MAX_CELL_COUNT = 2_000_000;
+
 const ZERO_PADDED_FORMAT_PATTERN = /formatCode="0{2,}"/;
-const DISTANT_CELL_PATTERN = /c r="([A-Z]{3}\d+|[A-Z]+\d{6,})"[^<>/]*>/;
+const NON_EMPTY_CELL_PATTERN = / r="([A-Z]+)(\d+)"[^<>/]{0,200}>/g;
+const ERROR_CELL_TYPE_PATTERN = / t="e"(?=[^<>]{0,200}>)/g;
 
 export function isZipArchive(bytes: Buffer): boolean {
   return bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
 }
 
 /** fflate allocates only the size that an entry declares, so the limit holds for a false one. */
-function unpackXmlEntries(bytes: Buffer): Unzipped {
+function unpackXmlEntries(bytes: Buffer): Record<string, string> {
   let unpackedSize = 0;
-  return unzipSync(bytes, {
+  const entries = unzipSync(bytes, {
     filter({ name, size, originalSize }) {
       unpackedSize += Math.max(size, originalSize);
       if (unpackedSize > MAX_UNPACKED_MEGABYTES * 2 ** 20) {
@@ -33,15 +35,32 @@ function unpackXmlEntries(bytes: Buffer): Unzipped {
       return /\.(xml|rels)$/.test(name);
     },
   });
+  return mapValues(entries, entry => Buffer.from(entry).toString());
 }
 
-function assertNoDistantCell(xml: string): void {
-  const distantAddress = DISTANT_CELL_PATTERN.exec(xml)?.[1];
-  if (distantAddress) {
-    throw new FileError(
-      `A sheet reaches cell ${distantAddress}, which is too far. Copy the table into a new workbook.`,
-    );
+/** `A` is 1 and `AA` is 27. */
+function getColumnNumber(letters: string): number {
+  return [...letters].reduce((total, letter) => total * 26 + letter.charCodeAt(0) - 64, 0);
+}
+
+/** read-excel-file allocates every cell up to the last row and column that hold a value. */
+function assertSheetSize(xml: string): void {
+  let rowCount = 0;
+  let columnCount = 0;
+  for (const [, letters = '', digits] of xml.matchAll(NON_EMPTY_CELL_PATTERN)) {
+    rowCount = Math.max(rowCount, Number(digits));
+    columnCount = Math.max(columnCount, getColumnNumber(letters));
+    if (rowCount * columnCount > MAX_CELL_COUNT) {
+      throw new FileError(
+        `A sheet reaches cell ${letters}${digits}, which is too far. Copy the table into a new workbook.`,
+      );
+    }
   }
+}
+
+/** read-excel-file returns an error such as #N/A as an empty cell, which can mean "all stores". */
+function convertErrorCellsToText(xml: string): string {
+  return xml.replace(ERROR_CELL_TYPE_PATTERN, ' t="str"');
 }
 
 function formatCellValue(value: CellValue | null): string {
@@ -57,8 +76,8 @@ function formatCellValue(value: CellValue | null): string {
 
 async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const entries = unpackXmlEntries(bytes);
-  const xmlDocuments = Object.values(entries).map(entry => strFromU8(entry));
-  xmlDocuments.forEach(assertNoDistantCell);
+  const xmlDocuments = Object.values(entries);
+  xmlDocuments.forEach(assertSheetSize);
   const hasZeroPaddedFormat = xmlDocuments.some(xml => ZERO_PADDED_FORMAT_PATTERN.test(xml));
 
   function convertCell(value: CellValue | null): Cell {
@@ -66,8 +85,8 @@ async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
     return { ...createCell(formatCellValue(value)), mayHideLeadingZeros };
   }
 
-  // Repacked, so that the reader receives only the entries that were measured.
-  const sheets = await readExcelFile(Buffer.from(zipSync(entries, { level: 0 })));
+  const checkedEntries = mapValues(entries, xml => Buffer.from(convertErrorCellsToText(xml)));
+  const sheets = await readExcelFile(Buffer.from(zipSync(checkedEntries, { level: 0 })));
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     rows: data.map(values => values.map(convertCell)),
