@@ -1,7 +1,7 @@
 export const recipes = {
   title: 'Recipes',
   detailTitle: 'Recipe',
-  searchLabel: 'Search recipes or ingredients',
+  searchLabel: 'Search recipes',
   noMatchTitle: 'No recipe found',
   noMatchMessage: 'Try a dish or one ingredient, such as leeks.',
   searchAll: 'Look in every course',

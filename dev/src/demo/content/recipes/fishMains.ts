@@ -33,7 +33,7 @@ export const fishMainRecipes: DemoRecipe[] = [
         text: 'Add the rice and hot stock, spread the rice level and let it simmer without stirring.',
         ingredients: [
           ['paella rice', 300, 'g'],
-          ['fish stock', 0.8, 'l'],
+          ['fish stock', 800, 'ml'],
         ],
         timer: { label: 'Simmer', minutes: 12 },
         video: 'simmer-rice.mp4',
