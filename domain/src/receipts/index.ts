@@ -1,4 +1,5 @@
 export * from './freshness';
 export * from './lines';
+export * from './refunds';
 export * from './routes';
 export * from './schemas';

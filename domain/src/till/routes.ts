@@ -1,8 +1,16 @@
 import { z } from 'zod';
 
-import { centsSchema, createCollectionSchema, dateSchema, defineRoute, idSchema } from '../api';
+import {
+  centsSchema,
+  createCollectionSchema,
+  dateSchema,
+  defineRoute,
+  emptySchema,
+  idSchema,
+} from '../api';
 import { cardNumberSchema, cardTokenSchema } from '../card';
 import { rewardSchema } from '../rewards';
+import { redemptionRequestSchema, saleReferenceSchema, tillReceiptSchema } from './schemas';
 
 export const tillRoutes = {
   validateCard: defineRoute({
@@ -32,5 +40,32 @@ export const tillRoutes = {
         validTo: dateSchema,
       }),
     ),
+  }),
+  redeemReward: defineRoute({
+    method: 'POST',
+    path: '/till/redemptions',
+    access: 'till',
+    summary: 'Spend a reward on a sale. A repeat for the same sale gets 200',
+    body: redemptionRequestSchema,
+    response: rewardSchema,
+    status: 201,
+  }),
+  cancelSale: defineRoute({
+    method: 'DELETE',
+    path: '/till/redemptions/:reference',
+    access: 'till',
+    summary: "Give back a cancelled sale's rewards, and refuse any more for it",
+    params: z.object({ reference: saleReferenceSchema }),
+    response: emptySchema,
+  }),
+  postReceipt: defineRoute({
+    method: 'POST',
+    path: '/till/receipts',
+    access: 'till',
+    summary: 'Post a sale or a refund. A repeat gets 200 and the same response',
+    body: tillReceiptSchema,
+    bodyLimitBytes: 1024 * 1024,
+    response: z.object({ id: idSchema, pointsEarned: z.int() }),
+    status: 201,
   }),
 };

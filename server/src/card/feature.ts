@@ -1,7 +1,7 @@
 import { cardRoutes } from '@punnet/domain/card';
 
 import type { Feature } from '../platform/feature';
-import { assertCardActive, getCard } from './cards';
+import { assertCardActive, getCard, listReplacedCardNumbers } from './cards';
 import { deleteExpiredScans } from './scans';
 import { refreshCardToken } from './tokens';
 
@@ -15,4 +15,7 @@ export const cardFeature: Feature = {
     });
   },
   scheduledTasks: [{ name: 'delete-expired-scans', run: deleteExpiredScans }],
+  async exportMemberData({ db }, memberId) {
+    return { replacedCardNumbers: await listReplacedCardNumbers(db, memberId) };
+  },
 };

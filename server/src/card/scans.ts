@@ -2,6 +2,7 @@ import { addMilliseconds, MINUTE_MS } from '@punnet/domain/calendar';
 import { CARD_BLOCKED } from '@punnet/domain/card';
 
 import type { ServerContext } from '../platform/context';
+import type { Database } from '../platform/database/connection';
 import { HttpError } from '../platform/http/httpError';
 import { decodeToken } from './tokenFormat';
 import { activateSerial } from './tokens';
@@ -56,6 +57,30 @@ export async function scanCard(
 
   const { memberId, firstName, points } = card;
   return { scanId: scan.id, memberId, cardNumber: claims.cardNumber, firstName, points };
+}
+
+/** Throws 422 unless the scan was made in this store, has not expired and its card is usable. */
+export async function getScannedMemberId(
+  db: Database,
+  { scanId, storeId }: { scanId: string; storeId: string },
+  now: Date,
+): Promise<string> {
+  const card = await db
+    .selectFrom('cardScan')
+    .innerJoin('card', 'card.id', 'cardScan.cardId')
+    .innerJoin('member', 'member.id', 'card.memberId')
+    .select(['card.memberId', 'card.status', 'member.deletionRequestedAt'])
+    .where('cardScan.id', '=', scanId)
+    .where('cardScan.storeId', '=', storeId)
+    .where('cardScan.expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!card) {
+    throw new HttpError(422, 'scan_expired', 'Please scan the card again.', 'scanId');
+  }
+  if (card.status !== 'active' || card.deletionRequestedAt) {
+    throw new HttpError(422, CARD_BLOCKED, 'This card is unavailable.', 'scanId');
+  }
+  return card.memberId;
 }
 
 export async function deleteExpiredScans({ db, clock }: ServerContext): Promise<void> {

@@ -1,3 +1,57 @@
-import type { Feature } from '../platform/feature';
+import { receiptRoutes } from '@punnet/domain/receipts';
 
-export const receiptsFeature: Feature = {};
+import { getChainDate } from '../chain/chainDate';
+import type { Feature } from '../platform/feature';
+import { createNotFoundError } from '../platform/http/httpError';
+import { listRecentPerishables, saveUsageState } from './boughtProducts';
+import { exportReceipts } from './exportReceipts';
+import { listProductPurchases } from './purchases';
+import { getReceipt } from './receiptDetail';
+import { renderReceiptPdf } from './receiptPdf';
+import { findLatestReceipt, getReceiptPage } from './receiptSummaries';
+import { listMonthlySpending } from './spending';
+
+export const receiptsFeature: Feature = {
+  registerRoutes(router, context) {
+    const { db, settings } = context;
+
+    router.handle(receiptRoutes.listReceipts, ({ caller, query }) =>
+      getReceiptPage(context, caller.memberId, query),
+    );
+
+    router.handle(receiptRoutes.getLatestReceipt, async ({ caller }) => ({
+      receipt: await findLatestReceipt(db, caller.memberId),
+    }));
+
+    router.handle(receiptRoutes.getReceipt, ({ caller, params }) =>
+      getReceipt(db, caller.memberId, params.id),
+    );
+
+    router.handle(receiptRoutes.getReceiptPdf, async ({ caller, params }) =>
+      renderReceiptPdf(await getReceipt(db, caller.memberId, params.id), settings.chain),
+    );
+
+    router.handle(receiptRoutes.setUsageState, async ({ caller, params, body }) => {
+      const { id: receiptId, productId } = params;
+      const { products } = await getReceipt(db, caller.memberId, receiptId);
+      if (!products.some(({ product }) => product.id === productId)) {
+        throw createNotFoundError('product');
+      }
+      await saveUsageState(db, { receiptId, productId, state: body.state });
+      return {};
+    });
+
+    router.handle(receiptRoutes.listPerishables, async ({ caller }) => ({
+      items: await listRecentPerishables(db, caller.memberId, getChainDate(context)),
+    }));
+
+    router.handle(receiptRoutes.listPurchases, async ({ caller }) => ({
+      items: await listProductPurchases(db, caller.memberId),
+    }));
+
+    router.handle(receiptRoutes.listSpending, async ({ caller }) => ({
+      items: await listMonthlySpending(db, caller.memberId, getChainDate(context)),
+    }));
+  },
+  exportMemberData: exportReceipts,
+};

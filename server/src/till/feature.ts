@@ -4,6 +4,8 @@ import { scanCard } from '../card/scans';
 import { getChainDate } from '../chain/chainDate';
 import { getOfferSchedule } from '../offers/offerSchedule';
 import type { Feature } from '../platform/feature';
+import { postReceipt } from '../receipts/postReceipt';
+import { cancelSale, redeemReward } from '../rewards/redemptions';
 import { listAvailableRewards } from '../rewards/rewards';
 import { getStore } from '../stores/stores';
 
@@ -18,6 +20,23 @@ export const tillFeature: Feature = {
     router.handle(tillRoutes.listMemberPrices, async ({ caller }) => {
       const { offers } = await getOfferSchedule(context, await getStore(context, caller.storeId));
       return { items: offers.map(offer => ({ ...offer, code: offer.productCode })) };
+    });
+
+    router.handle(tillRoutes.redeemReward, async ({ caller, body, reply }) => {
+      const { reward, isRepeat } = await redeemReward(context, caller.storeId, body);
+      void reply.code(isRepeat ? 200 : 201);
+      return reward;
+    });
+
+    router.handle(tillRoutes.cancelSale, async ({ caller, params }) => {
+      await cancelSale(context.db, caller.storeId, params.reference);
+      return {};
+    });
+
+    router.handle(tillRoutes.postReceipt, async ({ caller, body, reply }) => {
+      const { id, pointsEarned, isRepeat } = await postReceipt(context, caller.storeId, body);
+      void reply.code(isRepeat ? 200 : 201);
+      return { id, pointsEarned };
     });
   },
 };

@@ -14,14 +14,23 @@ export async function createTillKey(db: Database, storeId: string, now: Date): P
   return key;
 }
 
-export async function authenticateTill({ db }: ServerContext, key: string): Promise<TillCaller> {
+async function getTill(db: Database, keyHash: Buffer): Promise<TillCaller> {
   const till = await db
     .selectFrom('tillKey')
     .select('storeId')
-    .where('keyHash', '=', hashToken(key))
+    .where('keyHash', '=', keyHash)
     .executeTakeFirst();
   if (!till) {
     throw new HttpError(401, 'unauthorized', 'This till key is not valid.');
   }
   return till;
+}
+
+/** Cached like editors' content, so that posting a receipt takes a single query. */
+export function authenticateTill(
+  { db, contentCache }: ServerContext,
+  key: string,
+): Promise<TillCaller> {
+  const keyHash = hashToken(key);
+  return contentCache.getOrLoad(`till:${keyHash.toString('hex')}`, () => getTill(db, keyHash));
 }

@@ -1,0 +1,75 @@
+import { countDaysBetween, getMonth } from '@punnet/domain/calendar';
+import { type Department, DEPARTMENTS, isInSeason } from '@punnet/domain/products';
+import type { TillLine } from '@punnet/domain/till';
+import round from 'lodash/round.js';
+import sortBy from 'lodash/sortBy.js';
+
+import { demoProducts } from './content/products';
+import type { DemoProduct } from './content/types';
+import { getDemoId } from './demoIds';
+import { buildProductLine } from './tillLines';
+
+const PRODUCT_COUNTS: Record<Department, number> = {
+  produce: 4,
+  grocery: 2,
+  cheese: 1,
+  butcher: 1,
+  fish: 1,
+};
+const MEMBER_PRICE_RATIO = 0.8;
+
+const UNLINKED_LINES: TillLine[] = [
+  { kind: 'item', code: '9204', label: 'CIDRE BRUT 75CL', qty: 1, amountCents: 395 },
+  { kind: 'deposit', label: 'CONSIGNE', qty: 1, amountCents: 25 },
+];
+
+function getDemoProduct(code: string): DemoProduct {
+  const product = demoProducts.find(candidate => candidate.code === code);
+  if (!product) {
+    throw new Error(`No demo product has the code ${code}`);
+  }
+  return product;
+}
+
+/** Sorting by a hash shuffles the products the same way on every run. */
+function selectProducts(department: Department, date: string): DemoProduct[] {
+  const candidates = demoProducts
+    .filter(product => product.department === department)
+    .filter(product => product.seasonMonths.length === 0 || isInSeason(product, getMonth(date)));
+  const shuffled = sortBy(candidates, product => getDemoId('sale', date + product.code));
+  return shuffled.slice(0, PRODUCT_COUNTS[department]);
+}
+
+/** A shop from every department, with some member prices. */
+export function buildRegularSaleLines(date: string): TillLine[] {
+  const dayNumber = countDaysBetween('2024-01-01', date);
+  const products = DEPARTMENTS.flatMap(department => selectProducts(department, date));
+
+  const lines = products.map((product, index) => {
+    const variation = (dayNumber + index) % 5;
+    const portionQty = product.portion.valueCents / product.priceCents;
+    const qty =
+      product.unit === 'kg' ? round(portionQty * (0.874 + variation * 0.062), 3) : portionQty;
+    const priceRatio = variation === 0 ? MEMBER_PRICE_RATIO : 1;
+    return buildProductLine(product, qty, Math.floor(product.priceCents * priceRatio));
+  });
+  return dayNumber % 3 === 0 ? [...lines, ...UNLINKED_LINES] : lines;
+}
+
+export const DEPOSIT_RETURN_LINES: TillLine[] = [
+  { kind: 'deposit', label: 'RETOUR CONSIGNE', qty: 10, unitCents: 25, amountCents: -250 },
+];
+
+/** Holds most of what the demo's prawn and chard rice needs. */
+export const LATEST_SALE_LINES: TillLine[] = [
+  buildProductLine(getDemoProduct('4450'), 1.24, 279),
+  buildProductLine(getDemoProduct('8101'), 0.4, 1785),
+  buildProductLine(getDemoProduct('4046'), 2),
+  buildProductLine(getDemoProduct('4586'), 1),
+  buildProductLine(getDemoProduct('7101'), 0.382),
+  buildProductLine(getDemoProduct('6104'), 0.224, 1350),
+  buildProductLine(getDemoProduct('5102'), 1),
+  buildProductLine(getDemoProduct('4665'), 0.615),
+  buildProductLine(getDemoProduct('4608'), 1),
+  ...UNLINKED_LINES,
+];
