@@ -69,7 +69,7 @@ async function replaySale(context: ServerContext, card: DemoCard, sale: DemoSale
     const rewards = await listAvailableRewards(context.db, memberId, sale.date);
     for (const reward of rewards.filter(({ isAutomatic }) => isAutomatic)) {
       await redeemReward(pastContext, storeId, { scanId, rewardId: reward.id, reference });
-      lines.push(buildRewardLine(reward, sumBy(lines, 'amountCents')));
+      lines.push(buildRewardLine(reward));
     }
   }
 

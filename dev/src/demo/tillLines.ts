@@ -21,13 +21,9 @@ export function buildProductLine(
   };
 }
 
-/** A reward takes at most `dueCents` off a sale, and a gift takes nothing off. */
-export function buildRewardLine(reward: Reward, dueCents: number): TillLine {
-  const valueCents = reward.kind === 'gift' ? 0 : (reward.valueCents ?? 0);
-  return {
-    kind: 'discount',
-    label: reward.title,
-    qty: 1,
-    amountCents: 0 - Math.min(valueCents, dueCents),
-  };
+/** A gift is a free item, and any other reward takes its value off the sale. */
+export function buildRewardLine({ kind, title, valueCents }: Reward): TillLine {
+  return kind === 'gift' || valueCents === null
+    ? { kind: 'item', label: title, qty: 1, amountCents: 0 }
+    : { kind: 'discount', label: title, qty: 1, amountCents: -valueCents };
 }

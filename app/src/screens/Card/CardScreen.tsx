@@ -6,12 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen, ScrollBody } from '../../components/Screen';
+import { ShortcutRow } from '../../components/ShortcutTile';
 import { ListSkeleton } from '../../components/Skeleton';
 import { TabToolbar } from '../../components/Toolbar';
 import { MembersOnly } from '../../features/account/MembersOnly';
 import { useCard } from '../../features/card/CardProvider';
+import { ReceiptsShortcut } from '../../features/receipts/ReceiptsShortcut';
+import { RewardsShortcut } from '../../features/rewards/RewardsShortcut';
 import { useIsOnline } from '../../libs/network';
 import { CardTicket } from './CardTicket';
+import { NewReceiptCard } from './NewReceiptCard';
+import { VoucherProgress } from './VoucherProgress';
 
 function CardContent(): ReactNode {
   const { t } = useTranslation();
@@ -26,18 +31,23 @@ function CardContent(): ReactNode {
       <ErrorState error={error} onRetry={refresh} />
     );
   }
-  if (card.status === 'blocked') {
-    return (
-      <EmptyState
-        drawing={PadlockDrawing}
-        title={t('card.blockedTitle')}
-        message={t('card.blockedMessage')}
-      />
-    );
-  }
   return (
     <ScrollBody>
-      <CardTicket card={card} />
+      {card.status === 'blocked' ? (
+        <EmptyState
+          drawing={PadlockDrawing}
+          title={t('card.blockedTitle')}
+          message={t('card.blockedMessage')}
+        />
+      ) : (
+        <CardTicket card={card} />
+      )}
+      <NewReceiptCard />
+      <VoucherProgress points={card.points} />
+      <ShortcutRow>
+        <RewardsShortcut />
+        <ReceiptsShortcut />
+      </ShortcutRow>
     </ScrollBody>
   );
 }
