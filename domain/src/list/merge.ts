@@ -2,6 +2,9 @@ import compact from 'lodash/compact.js';
 
 import type { ListItem } from './schemas';
 
+/** A phone's clock can reset to 1970, a year that the API refuses. */
+const MIN_TIME = Date.UTC(2000, 0, 1);
+
 /** Orders versions of one instant: a deletion wins, then a tick, then the greater content. */
 function getTieBreakKey(item: ListItem): string {
   const { deleted, checked, text, qty, productId, recipeId } = item;
@@ -30,5 +33,5 @@ export function mergeItems(first: ListItem[], second: ListItem[]): ListItem[] {
 /** `now`, or just after the latest of `earlierTimestamps` if the clock is behind it. */
 export function getNextTimestamp(now: number, earlierTimestamps: (string | undefined)[]): string {
   const lowerBounds = compact(earlierTimestamps).map(timestamp => Date.parse(timestamp) + 1);
-  return new Date(Math.max(now, ...lowerBounds)).toISOString();
+  return new Date(Math.max(now, MIN_TIME, ...lowerBounds)).toISOString();
 }

@@ -4,7 +4,7 @@ import { findUnit } from './units';
 const PART_SEPARATOR = ' + ';
 /** A comma before three digits could group thousands, so "1,500 g" is left as it was typed. */
 const NUMBER = String.raw`\d{1,6}(?:\.\d{1,3}|,\d{1,2})?`;
-const AMOUNT_PATTERN = new RegExp(String.raw`^(${NUMBER})\s*([a-zà-ÿ]\D*)?$`, 'i');
+const AMOUNT_PATTERN = new RegExp(String.raw`^(${NUMBER})\s*([a-zà-ÿ]+)?$`, 'i');
 const LEADING_MEASURE_PATTERN = new RegExp(
   String.raw`^(${NUMBER})\s*([a-z]+)\s+(?:of\s+)?(.+)$`,
   'i',

@@ -1,0 +1,46 @@
+import { STORAGE_PREFIX } from '@punnet/dev/phone/browserStorage';
+
+import { addListItems, getListCheckbox, swipeListRow } from '../support/shoppingList';
+import { expect, test } from '../support/tour';
+
+test("a member's list", async ({ phone, inspectScreen }) => {
+  await phone.launch('list');
+  await phone.fill('Add an item', '450 g cha');
+  await expect(phone.getButton('Add Chard to your list')).toBeVisible();
+  await inspectScreen('list-suggestions');
+
+  await phone.tap('Add Chard to your list');
+  await addListItems(phone, 'Clementines', 'Brie', 'Eggs');
+  await getListCheckbox(phone, 'Eggs').click();
+  await phone.setDevice({ network: 'offline' });
+  await swipeListRow(phone, 'Chard');
+  await expect(phone.getButton('Delete Chard')).toBeVisible();
+  await inspectScreen('list-offline');
+
+  await phone.tap('Delete Chard');
+  await expect(phone.getButton('Undo')).toBeVisible();
+  await inspectScreen('list-undo');
+
+  await phone.tap(/^Edit Clementines.*on offer/);
+  await phone.fill('Name', '');
+  await phone.tap('Save');
+  await expect(phone.getText('Give the item a name.')).toBeVisible();
+  await inspectScreen('list-edit');
+});
+
+test("a guest's list", async ({ phone, page, inspectScreen }) => {
+  await phone.launch('list', { email: null });
+  await expect(phone.getText('Your list is empty')).toBeVisible();
+  await inspectScreen('list-empty');
+
+  await page.evaluate(key => localStorage.setItem(key, '{'), `${STORAGE_PREFIX}list/guest`);
+  await phone.openLink('list');
+  await addListItems(
+    phone,
+    '2 tomatoes',
+    '200 g tomatoes',
+    '3 packs of birthday candles, the tall striped ones that Éléonore likes best',
+  );
+  await expect(phone.getText(/was damaged/)).toBeVisible();
+  await inspectScreen('list-damaged');
+});
