@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getDemoId } from '@punnet/dev/demo/demoIds';
 import { listRoutes, MAX_LIST_ITEMS } from '@punnet/domain/list';
 import { createTestMember } from '@punnet/server/test/factories';
 import { TEST_START_TIME } from '@punnet/server/test/testClock';
@@ -73,6 +74,16 @@ test("a guest's list joins the member's", async ({ phone, server }) => {
   await expect
     .poll(() => fetchServerItems(member))
     .toMatchObject([{ text: 'Flour', qty: '1.5 kg' }]);
+});
+
+test("a product's page adds it to the list, under its department", async ({ phone }) => {
+  await phone.launch(`products/${getDemoId('product', '4450')}`, { email: null });
+
+  await phone.tap('Add to list');
+  await phone.tap('On your list');
+
+  await expect(getListCheckbox(phone, 'Clementines')).toBeVisible();
+  await expect(phone.getText('Fruit & veg')).toBeVisible();
 });
 
 test('a list of 500 items scrolls to its end with few rows mounted', async ({

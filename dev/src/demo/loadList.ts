@@ -6,7 +6,11 @@ import { getDemoId } from './demoIds';
 /** Older than any edit, so that loading the demo again undoes none. */
 const DEMO_UPDATED_AT = '2020-01-01T00:00:00.000Z';
 
+const recipeId = getDemoId('recipe', 'Prawn and chard rice');
+
 const demoItems = [
+  { code: '4586', text: 'Chard', qty: '450 g', checked: false, recipeId },
+  { code: '5102', text: 'Paella rice', qty: '450 g', checked: false, recipeId },
   { code: '4450', text: 'Clementines', qty: '1 kg', checked: false },
   { code: '4033', text: 'Unwaxed lemons', qty: '2', checked: false },
   { code: '5107', text: 'Dark chocolate', qty: null, checked: false },
@@ -19,7 +23,7 @@ export async function loadDemoList(context: ServerContext, memberId: string): Pr
     ...item,
     id: getDemoId('list-item', code),
     productId: getDemoId('product', code),
-    recipeId: null,
+    recipeId: item.recipeId ?? null,
     deleted: false,
     updatedAt: DEMO_UPDATED_AT,
   }));

@@ -14,6 +14,7 @@ import {
   planAdditions,
   planLineEdit,
   stampChanges,
+  suggestProducts,
 } from '.';
 
 const UPDATED_AT = '2027-01-06T10:00:00.000Z';
@@ -76,6 +77,12 @@ describe('adding', () => {
 
   it.each([' ', 'x'.repeat(121), 'a\u0000'])('refuses the text %j', text => {
     expect(planAdditions([], [{ text }], randomUUID).refusal).toBe('invalid');
+  });
+
+  it('suggests products by the start of a word', () => {
+    const products = [{ name: 'Gala apples' }, { name: 'Pineapple' }];
+
+    expect(suggestProducts(products, 'app')).toEqual([{ name: 'Gala apples' }]);
   });
 
   it('refuses every draft when they do not all fit', () => {

@@ -2,6 +2,9 @@ import type { Department, ProductSummary } from '../products';
 import { getNameKey } from './nameKey';
 import type { ListItem } from './schemas';
 
+const MIN_QUERY_LENGTH = 2;
+const MAX_SUGGESTIONS = 6;
+
 type NamedProduct = Pick<ProductSummary, 'id' | 'name'>;
 type CatalogueProduct = Pick<ProductSummary, 'id' | 'name' | 'department'>;
 type NamedItem = Pick<ListItem, 'text' | 'productId'>;
@@ -16,6 +19,20 @@ export function isItemForProduct(item: NamedItem, product: NamedProduct): boolea
   return item.productId
     ? item.productId === product.id
     : getNameKey(item.text) === getNameKey(product.name);
+}
+
+/** The first few products whose name has a word that starts with `query`. */
+export function suggestProducts<Product extends NamedProduct>(
+  products: Product[],
+  query: string,
+): Product[] {
+  const queryKey = getNameKey(query);
+  if (queryKey.length < MIN_QUERY_LENGTH) {
+    return [];
+  }
+  return products
+    .filter(product => ` ${getNameKey(product.name)}`.includes(` ${queryKey}`))
+    .slice(0, MAX_SUGGESTIONS);
 }
 
 function getFirstWord(name: string): string {

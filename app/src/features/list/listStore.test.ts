@@ -1,5 +1,4 @@
-import { createTestPhone, Refusal, TEST_SESSION } from '@punnet/dev/testing';
-import { addListHandlers } from '@punnet/dev/testing/listHandlers';
+import { addListHandlers, createTestPhone, Refusal, TEST_SESSION } from '@punnet/dev/testing';
 import { DAY_MS } from '@punnet/domain/calendar';
 import { listRoutes } from '@punnet/domain/list';
 

@@ -24,51 +24,86 @@ interface LineRowProps {
   onEdit: (line: ListLine) => void;
 }
 
-function LineSummary({ line, offer, recipeTitle, onEdit }: LineRowProps): ReactNode {
+function LineText({ line, offer, recipeTitle }: Omit<LineRowProps, 'onEdit'>): ReactNode {
+  const styles = useStyles();
+  if (line.checked) {
+    return (
+      <Text variant="bodyMedium" color="muted" style={styles.checkedText}>
+        {line.text}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Row wrap style={styles.title}>
+        <Text variant="bodyMedium" style={styles.text}>
+          {line.text}
+        </Text>
+        {offer && <DiscountBadge offer={offer} />}
+      </Row>
+      {recipeTitle !== undefined && (
+        <Text variant="small" color="muted">
+          {recipeTitle}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function LineControls({
+  line,
+  offer,
+  recipeTitle,
+  onEdit,
+  isDisabled,
+}: LineRowProps & { isDisabled: boolean }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { text, qty, checked } = line;
+  const { applyChanges } = useListStore();
+  const { text, qty, checked, items } = line;
   const description = compact([text, qty, offer && t('list.onOffer'), recipeTitle]).join(', ');
 
   return (
-    <Touchable
-      label={t('list.editLine', { description })}
-      onPress={() => onEdit(line)}
-      style={styles.summary}
-    >
-      <View style={styles.names}>
-        <Row wrap style={styles.title}>
-          <Text
-            variant="bodyMedium"
-            color={checked ? 'muted' : 'ink'}
-            style={[styles.text, checked && styles.checkedText]}
-          >
-            {text}
-          </Text>
-          {offer && !checked && <DiscountBadge offer={offer} />}
-        </Row>
-        {recipeTitle !== undefined && !checked && (
-          <Text variant="small" color="muted">
-            {recipeTitle}
+    <View style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-checked={checked}
+        label={text}
+        disabled={isDisabled}
+        onPress={() => applyChanges(items.map(item => ({ ...item, checked: !checked })))}
+        style={styles.checkbox}
+      >
+        <Icon
+          name={checked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          color={checked ? 'good' : 'muted'}
+        />
+      </Touchable>
+      <Touchable
+        label={t('list.editLine', { description })}
+        disabled={isDisabled}
+        onPress={() => onEdit(line)}
+        style={styles.summary}
+      >
+        <View style={styles.names}>
+          <LineText line={line} offer={offer} recipeTitle={recipeTitle} />
+        </View>
+        {Boolean(qty) && (
+          <Text color="muted" style={styles.qty}>
+            {qty}
           </Text>
         )}
-      </View>
-      {Boolean(qty) && (
-        <Text color="muted" style={styles.qty}>
-          {qty}
-        </Text>
-      )}
-    </Touchable>
+      </Touchable>
+      <View style={styles.hairline} />
+    </View>
   );
 }
 
 /** Props are compared by value, so that neither a tick nor a sync redraws the other rows. */
 export const LineRow = memo(function LineRow(props: LineRowProps): ReactNode {
-  const styles = useStyles();
   const { t } = useTranslation();
-  const { applyChanges } = useListStore();
   const deleteItems = useDeleteItems();
-  const { id, text, checked, items } = props.line;
+  const { id, text, items } = props.line;
 
   return (
     <SwipeToDelete
@@ -76,23 +111,7 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactNode {
       label={t('list.deleteLine', { name: text })}
       onDelete={() => deleteItems(items)}
     >
-      <View style={styles.row}>
-        <Touchable
-          role="checkbox"
-          aria-checked={checked}
-          label={text}
-          onPress={() => applyChanges(items.map(item => ({ ...item, checked: !checked })))}
-          style={styles.checkbox}
-        >
-          <Icon
-            name={checked ? 'checkmark-circle' : 'ellipse-outline'}
-            size={26}
-            color={checked ? 'good' : 'muted'}
-          />
-        </Touchable>
-        <LineSummary {...props} />
-      </View>
-      <View style={styles.hairline} />
+      {isOpen => <LineControls {...props} isDisabled={isOpen} />}
     </SwipeToDelete>
   );
 }, isEqual);
@@ -114,5 +133,12 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
   text: { maxWidth: '100%' },
   checkedText: { textDecorationLine: 'line-through' },
   qty: isLargeText ? {} : { maxWidth: '40%', textAlign: 'right' },
-  hairline: { height: 1, marginHorizontal: spacing.gutter, backgroundColor: colors.hairline },
+  hairline: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: 0,
+    height: 1,
+    backgroundColor: colors.hairline,
+  },
 }));

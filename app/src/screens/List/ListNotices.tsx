@@ -56,5 +56,5 @@ export function ListNotices(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.gutter, marginTop: spacing.sm },
+  notice: { gap: spacing.md, marginHorizontal: spacing.gutter, marginTop: spacing.sm },
 });

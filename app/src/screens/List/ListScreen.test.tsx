@@ -1,5 +1,4 @@
-import { createTestPhone, Refusal, renderApp } from '@punnet/dev/testing';
-import { addListHandlers } from '@punnet/dev/testing/listHandlers';
+import { addListHandlers, createTestPhone, Refusal, renderApp } from '@punnet/dev/testing';
 import { SECOND_MS } from '@punnet/domain/calendar';
 import { listRoutes } from '@punnet/domain/list';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';

@@ -1,5 +1,6 @@
 import { radii, spacing } from '@punnet/brand/tokens';
-import { filterProducts, type Product } from '@punnet/domain/products';
+import { suggestProducts } from '@punnet/domain/list';
+import type { Product } from '@punnet/domain/products';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -10,9 +11,6 @@ import { Touchable } from '../../components/Touchable';
 import { useCatalogue } from '../../features/products/useCatalogue';
 import { createStyles } from '../../libs/theme';
 
-const MIN_QUERY_LENGTH = 2;
-const MAX_SUGGESTIONS = 6;
-
 interface ProductSuggestionsProps {
   query: string;
   onSelect: (product: Product) => void;
@@ -21,8 +19,7 @@ interface ProductSuggestionsProps {
 export function ProductSuggestions({ query, onSelect }: ProductSuggestionsProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const catalogue = useCatalogue().data ?? [];
-  const products = query.length < MIN_QUERY_LENGTH ? [] : filterProducts(catalogue, { q: query });
+  const products = suggestProducts(useCatalogue().data ?? [], query);
 
   if (products.length === 0) {
     return null;
@@ -34,7 +31,7 @@ export function ProductSuggestions({ query, onSelect }: ProductSuggestionsProps)
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.content}
     >
-      {products.slice(0, MAX_SUGGESTIONS).map(product => (
+      {products.map(product => (
         <Touchable
           key={product.id}
           label={t('list.addProduct', { name: product.name })}

@@ -11,7 +11,8 @@ interface SwipeToDeleteProps {
   lineId: string;
   label: string;
   onDelete: () => void;
-  children: ReactNode;
+  /** The controls of an open row are disabled, so that ending a swipe presses none of them. */
+  children: (isOpen: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({
@@ -55,7 +56,7 @@ export function SwipeToDelete({
         </Touchable>
       )}
     >
-      {children}
+      {children(isOpen)}
     </Swipeable>
   );
 }

@@ -2,11 +2,13 @@ import { createProductMatcher, groupIntoLines, type ListLine } from '@punnet/dom
 import type { Offer } from '@punnet/domain/offers';
 import { DEPARTMENTS } from '@punnet/domain/products';
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import { useMemo } from 'react';
 
 import { useListState } from '../../features/list/ListProvider';
 import { useOffersByProduct } from '../../features/offers/useOffersByProduct';
 import { useCatalogue } from '../../features/products/useCatalogue';
+import { useRecipes } from '../../features/recipes/useRecipes';
 
 const SECTIONS = [...DEPARTMENTS, 'other', 'checked'] as const;
 export type Section = (typeof SECTIONS)[number];
@@ -26,8 +28,10 @@ export type ListEntry = LineEntry | { type: 'heading'; key: Section };
 export function useListEntries(): ListEntry[] {
   const items = useListState(state => state.items);
   const products = useCatalogue().data;
+  const recipes = useRecipes().data;
   const offersByProduct = useOffersByProduct();
   const matchProduct = useMemo(() => createProductMatcher(products ?? []), [products]);
+  const recipesById = useMemo(() => keyBy(recipes, 'id'), [recipes]);
 
   return useMemo(() => {
     function createLineEntry(line: ListLine): LineEntry {
@@ -38,6 +42,7 @@ export function useListEntries(): ListEntry[] {
         section: line.checked ? 'checked' : (department ?? 'other'),
         line,
         offer: productId ? offersByProduct.get(productId) : undefined,
+        recipeTitle: line.recipeId ? recipesById[line.recipeId]?.title : undefined,
       };
     }
 
@@ -46,5 +51,5 @@ export function useListEntries(): ListEntry[] {
       const entries = entriesBySection[section];
       return entries ? [{ type: 'heading', key: section }, ...entries] : [];
     });
-  }, [items, matchProduct, offersByProduct]);
+  }, [items, matchProduct, offersByProduct, recipesById]);
 }

@@ -2,7 +2,7 @@ export const list = {
   title: 'Shopping list',
   offlineBanner: 'You’re offline. Changes are saved on this phone.',
   emptyTitle: 'Your list is empty',
-  emptyMessage: 'Type what you need, such as “500 g flour”, or add it from a recipe or an offer.',
+  emptyMessage: 'Type what you need, or add it from a recipe or an offer.',
   findRecipe: 'Find a recipe',
   addField: 'Add an item',
   add: 'Add',
