@@ -2,6 +2,8 @@ import { authFeature } from './auth/feature';
 import { cardFeature } from './card/feature';
 import { chainFeature } from './chain/feature';
 import { drawsFeature } from './draws/feature';
+import { gameFeature } from './game/feature';
+import { giftsFeature } from './gifts/feature';
 import { listFeature } from './list/feature';
 import { mediaFeature } from './media/feature';
 import { membersFeature } from './members/feature';
@@ -10,6 +12,7 @@ import type { Feature } from './platform/feature';
 import { pointsFeature } from './points/feature';
 import { createPrivacyFeature } from './privacy/feature';
 import { productsFeature } from './products/feature';
+import { quizFeature } from './quiz/feature';
 import { receiptsFeature } from './receipts/feature';
 import { recipesFeature } from './recipes/feature';
 import { rewardsFeature } from './rewards/feature';
@@ -21,12 +24,15 @@ const dataFeatures: Feature[] = [
   cardFeature,
   chainFeature,
   drawsFeature,
+  gameFeature,
+  giftsFeature,
   listFeature,
   mediaFeature,
   membersFeature,
   offersFeature,
   pointsFeature,
   productsFeature,
+  quizFeature,
   receiptsFeature,
   recipesFeature,
   rewardsFeature,

@@ -1,3 +1,4 @@
+import { buildServedPages } from '@punnet/dev/server/buildPages';
 import { openDemoDatabase } from '@punnet/dev/server/demoDatabase';
 import { setDevClockTime } from '@punnet/dev/server/devClock';
 import { startDevServer } from '@punnet/dev/server/devServer';
@@ -23,7 +24,11 @@ async function loadDemoAtStartTime(databaseUrl: string): Promise<void> {
 /** Builds the app for the browser, and loads the demo into a database that each test clones. */
 export default async function prepareBrowserTests(): Promise<() => Promise<void>> {
   const templateUrl = await createTemporaryDatabase();
-  await Promise.all([build(createViteConfig()), loadDemoAtStartTime(templateUrl)]);
+  await Promise.all([
+    build(createViteConfig()),
+    buildServedPages(),
+    loadDemoAtStartTime(templateUrl),
+  ]);
   process.env.TEMPLATE_DATABASE_URL = templateUrl;
   return () => dropDatabase(templateUrl);
 }

@@ -34,6 +34,8 @@ export type RootStackParamList = {
   Store: { storeId: string };
   EditProfile: undefined;
   DeleteAccount: undefined;
+  Quiz: undefined;
+  Game: undefined;
   StorePicker: undefined;
   Profile: undefined;
   Rules: undefined;

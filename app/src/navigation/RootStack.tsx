@@ -11,6 +11,7 @@ import { DrawScreen } from '../screens/Draw/DrawScreen';
 import { DrawRulesScreen } from '../screens/DrawRules/DrawRulesScreen';
 import { DrawsScreen } from '../screens/Draws/DrawsScreen';
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
+import { GameScreen } from '../screens/Game/GameScreen';
 import { PrivacyNoticeScreen, RulesScreen } from '../screens/Legal/LegalScreens';
 import { OfferScreen } from '../screens/Offer/OfferScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
@@ -18,6 +19,7 @@ import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
 import { PointsHistoryScreen } from '../screens/PointsHistory/PointsHistoryScreen';
 import { ProductScreen } from '../screens/Product/ProductScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { QuizScreen } from '../screens/Quiz/QuizScreen';
 import { ReceiptScreen } from '../screens/Receipt/ReceiptScreen';
 import { ReceiptsScreen } from '../screens/Receipts/ReceiptsScreen';
 import { RecipeScreen } from '../screens/Recipe/RecipeScreen';
@@ -68,6 +70,8 @@ export function RootStack({
       <Stack.Screen name="Store" component={StoreScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="Quiz" component={QuizScreen} />
+      <Stack.Screen name="Game" component={GameScreen} />
       <Stack.Screen name="StorePicker" component={StorePickerScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Rules" component={RulesScreen} />

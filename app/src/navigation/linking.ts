@@ -35,6 +35,8 @@ export function createLinking(basePath: string | undefined): LinkingOptions<Root
         Recipe: 'recipes/:recipeId',
         Stores: 'stores',
         Store: 'stores/:storeId',
+        Quiz: 'quiz',
+        Game: 'game',
         Profile: 'profile',
         Rules: 'rules',
         PrivacyNotice: 'privacy',

@@ -3,9 +3,12 @@ import type { ServerContext } from '@punnet/server/platform/context';
 import { loadDemoProducts, loadDemoStores } from './loadCatalogue';
 import { loadDemoDrawEntries } from './loadDrawEntries';
 import { loadDemoDraws } from './loadDraws';
+import { loadDemoGame } from './loadGame';
+import { loadDemoGifts } from './loadGifts';
 import { loadDemoList } from './loadList';
 import { loadDemoMember } from './loadMember';
 import { loadDemoOffers } from './loadOffers';
+import { loadDemoQuizzes } from './loadQuizzes';
 import { loadDemoReceipts } from './loadReceipts';
 import { loadDemoRecipes } from './loadRecipes';
 
@@ -16,6 +19,9 @@ export async function loadDemoContent(context: ServerContext): Promise<void> {
   await loadDemoOffers(context);
   await loadDemoRecipes(context);
   await loadDemoDraws(context);
+  await loadDemoQuizzes(context);
+  await loadDemoGame(context);
+  await loadDemoGifts(context);
 }
 
 /** Adds the test logins, and what they did up to the clock's date. */

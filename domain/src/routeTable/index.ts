@@ -3,6 +3,8 @@ import { authRoutes } from '../auth';
 import { cardRoutes } from '../card';
 import { chainRoutes } from '../chain';
 import { drawRoutes } from '../draws';
+import { gameRoutes } from '../game';
+import { giftRoutes } from '../gifts';
 import { listRoutes } from '../list';
 import { mediaRoutes } from '../media';
 import { memberRoutes } from '../members';
@@ -10,6 +12,7 @@ import { offerRoutes } from '../offers';
 import { pointsRoutes } from '../points';
 import { privacyRoutes } from '../privacy';
 import { productRoutes } from '../products';
+import { quizRoutes } from '../quiz';
 import { receiptRoutes } from '../receipts';
 import { recipeRoutes } from '../recipes';
 import { rewardRoutes } from '../rewards';
@@ -21,6 +24,8 @@ const routeGroups: Record<string, Route>[] = [
   cardRoutes,
   chainRoutes,
   drawRoutes,
+  gameRoutes,
+  giftRoutes,
   listRoutes,
   mediaRoutes,
   memberRoutes,
@@ -28,6 +33,7 @@ const routeGroups: Record<string, Route>[] = [
   pointsRoutes,
   privacyRoutes,
   productRoutes,
+  quizRoutes,
   receiptRoutes,
   recipeRoutes,
   rewardRoutes,

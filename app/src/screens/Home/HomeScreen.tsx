@@ -3,10 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, ScrollBody } from '../../components/Screen';
+import { ShortcutRow } from '../../components/ShortcutTile';
 import { Column } from '../../components/Stack';
 import { TabToolbar } from '../../components/Toolbar';
 import { useCard } from '../../features/card/CardProvider';
+import { GameShortcut } from '../../features/game/GameShortcut';
+import { QuizShortcut } from '../../features/quiz/QuizShortcut';
+import { ReceiptsShortcut } from '../../features/receipts/ReceiptsShortcut';
+import { UseFirstSection } from '../../features/receipts/UseFirstSection';
 import { SeasonalRecipesSection } from '../../features/recipes/SeasonalRecipesSection';
+import { RewardsShortcut } from '../../features/rewards/RewardsShortcut';
+import { NearestStoreCard } from '../../features/stores/NearestStoreCard';
 import { useMember } from '../../services/useMember';
 import { Greeting } from './Greeting';
 import { JoinBanner } from './JoinBanner';
@@ -35,7 +42,19 @@ export function HomeScreen(): ReactNode {
           <Greeting />
           {member ? <OffersSection /> : <JoinBanner />}
         </Column>
+        <ShortcutRow>
+          <QuizShortcut />
+          <GameShortcut />
+        </ShortcutRow>
+        <UseFirstSection />
+        {member && (
+          <ShortcutRow>
+            <RewardsShortcut />
+            <ReceiptsShortcut />
+          </ShortcutRow>
+        )}
         <SeasonalRecipesSection />
+        <NearestStoreCard />
       </ScrollBody>
     </Screen>
   );

@@ -11,6 +11,7 @@ import type { IconName } from '../../components/Icon';
 import { Footer } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { AddToListButton } from '../../features/list/AddToListButtons';
+import { PurchaseNotice } from '../../features/receipts/PurchaseNotice';
 import { ProductRecipesSection } from '../../features/recipes/ProductRecipesSection';
 import { useMember } from '../../services/useMember';
 import { useChainToday } from '../../services/useServerTime';
@@ -53,6 +54,7 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
       {product.seasonMonths.length > 0 && (
         <SeasonStrip seasonMonths={product.seasonMonths} currentMonth={month} />
       )}
+      <PurchaseNotice productId={product.id} />
       {product.tips !== '' && (
         <Fact icon="bulb-outline" label={t('products.tip')} value={product.tips} />
       )}

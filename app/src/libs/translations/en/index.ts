@@ -2,12 +2,14 @@ import { account } from './account';
 import { card } from './card';
 import { common } from './common';
 import { draws } from './draws';
+import { game } from './game';
 import { home } from './home';
 import { legal } from './legal';
 import { list } from './list';
 import { offers } from './offers';
 import { products } from './products';
 import { profile } from './profile';
+import { quiz } from './quiz';
 import { receipts } from './receipts';
 import { recipes } from './recipes';
 import { rewards } from './rewards';
@@ -18,12 +20,14 @@ export const en = {
   card,
   common,
   draws,
+  game,
   home,
   legal,
   list,
   offers,
   products,
   profile,
+  quiz,
   receipts,
   recipes,
   rewards,

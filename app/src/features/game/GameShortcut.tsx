@@ -1,0 +1,3 @@
+export function GameShortcut(): null {
+  return null;
+}

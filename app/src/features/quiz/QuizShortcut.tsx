@@ -1,0 +1,3 @@
+export function QuizShortcut(): null {
+  return null;
+}
