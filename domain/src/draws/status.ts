@@ -1,0 +1,19 @@
+import type { Instant } from '../calendar';
+import type { DrawStatus } from './schemas';
+
+interface DrawTimes {
+  opensAt: Instant;
+  closesAt: Instant;
+  drawnAt: Instant | null;
+}
+
+/** A draw is open from `opensAt` inclusive to `closesAt` exclusive. */
+export function getDrawStatus({ opensAt, closesAt, drawnAt }: DrawTimes, now: Instant): DrawStatus {
+  if (drawnAt !== null) {
+    return 'drawn';
+  }
+  if (new Date(now) < new Date(opensAt)) {
+    return 'upcoming';
+  }
+  return new Date(now) < new Date(closesAt) ? 'open' : 'closed';
+}
