@@ -21,7 +21,10 @@ export const TEST_DRAW: DrawInput = {
 };
 
 /** Returns the draw's id. */
-export function createTestDraw({ context }: Server, overrides: Partial<DrawInput> = {}): Promise<string> {
+export function createTestDraw(
+  { context }: Server,
+  overrides: Partial<DrawInput> = {},
+): Promise<string> {
   const input = drawInputSchema.parse({ ...TEST_DRAW, ...overrides });
   return createDraw(context.db, input, context.clock.now());
 }
@@ -42,7 +45,11 @@ export function createTestEntrants(
 }
 
 /** Inserts entries that have no member, in one statement. */
-export async function insertAnonymousEntries({ context }: Server, drawId: string, entryCount: number): Promise<void> {
+export async function insertAnonymousEntries(
+  { context }: Server,
+  drawId: string,
+  entryCount: number,
+): Promise<void> {
   await sql`
     insert into draw_entry (draw_id, ticket_code, source, created_at)
     select ${drawId}, 'T-' || lpad(serial::text, 9, '0'), 'manual', ${context.clock.now()}

@@ -28,19 +28,25 @@ async function loadEntrant({ db }: ServerContext, firstName: string): Promise<st
 }
 
 /** Assigns the tickets so that `memberIds` rank in order, which keeps the demo's history stable. */
-async function insertRankedEntries({ db }: ServerContext, draw: DemoDraw, memberIds: string[]): Promise<void> {
+async function insertRankedEntries(
+  { db }: ServerContext,
+  draw: DemoDraw,
+  memberIds: string[],
+): Promise<void> {
   const ticketCodes = memberIds.map(() => generateTicketCode(draw.kind));
-  const entries = rankTickets([], ticketCodes, { ...draw, hashText }).map(({ ticketCode }, index) => {
-    const memberId = memberIds[index] ?? null;
-    return {
-      drawId: draw.id,
-      ticketCode,
-      memberId,
-      participantId: db.selectFrom('member').select('participantId').where('id', '=', memberId),
-      source: 'manual' as const,
-      createdAt: draw.opensAt,
-    };
-  });
+  const entries = rankTickets([], ticketCodes, { ...draw, hashText }).map(
+    ({ ticketCode }, index) => {
+      const memberId = memberIds[index] ?? null;
+      return {
+        drawId: draw.id,
+        ticketCode,
+        memberId,
+        participantId: db.selectFrom('member').select('participantId').where('id', '=', memberId),
+        source: 'manual' as const,
+        createdAt: draw.opensAt,
+      };
+    },
+  );
   await db.insertInto('drawEntry').values(entries).execute();
 }
 

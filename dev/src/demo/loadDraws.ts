@@ -17,7 +17,10 @@ export function getDemoDrawId(kind: DrawKind, weekStart: string): string {
   return getDemoId('draw', `${kind}:${weekStart}`);
 }
 
-async function buildWeekDraws(context: ServerContext, weekStart: string): Promise<(DrawInput & { id: string })[]> {
+async function buildWeekDraws(
+  context: ServerContext,
+  weekStart: string,
+): Promise<(DrawInput & { id: string })[]> {
   const { timeZone, companyName } = context.settings.chain;
   const sharedTerms = {
     opensAt: getInstantAt(addDays(weekStart, -1), CLOSING_TIME, timeZone).toISOString(),

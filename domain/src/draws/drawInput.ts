@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { centsSchema, createTextSchema, timestampSchema } from '../api';
 import { imageKeySchema } from '../media';
-import { basketProductIdsSchema, drawKindSchema, MAX_SLOT_COUNT, MAX_WINNER_COUNT } from './schemas';
+import {
+  basketProductIdsSchema,
+  drawKindSchema,
+  MAX_SLOT_COUNT,
+  MAX_WINNER_COUNT,
+} from './schemas';
 
 /** The terms that an editor sets. */
 export const drawInputSchema = z

@@ -14,15 +14,22 @@ describe('rankTickets', () => {
     const shuffledCodes = fc.shuffledSubarray(ticketCodes, { minLength: ticketCodes.length });
 
     fc.assert(
-      fc.property(fc.string(), shuffledCodes, fc.integer({ min: 1, max: 400 }), (seed, codes, batchSize) => {
-        const ranking = chunk(codes, batchSize).reduce(
-          (current, batch) => rankTickets(current, batch, { seed, winnerCount: 3, hashText }),
-          [],
-        );
+      fc.property(
+        fc.string(),
+        shuffledCodes,
+        fc.integer({ min: 1, max: 400 }),
+        (seed, codes, batchSize) => {
+          const ranking = chunk(codes, batchSize).reduce(
+            (current, batch) => rankTickets(current, batch, { seed, winnerCount: 3, hashText }),
+            [],
+          );
 
-        const sortedCodes = sortBy(ticketCodes, code => hashText(`${seed}:${code}`));
-        expect(ranking.map(ticket => ticket.ticketCode)).toEqual(sortedCodes.slice(0, 3 + RESERVE_COUNT));
-      }),
+          const sortedCodes = sortBy(ticketCodes, code => hashText(`${seed}:${code}`));
+          expect(ranking.map(ticket => ticket.ticketCode)).toEqual(
+            sortedCodes.slice(0, 3 + RESERVE_COUNT),
+          );
+        },
+      ),
       { seed: 1, numRuns: 50 },
     );
   });
@@ -40,7 +47,10 @@ describe('rankTickets', () => {
       }),
     );
 
-    const chiSquared = sumBy(ticketCodes, code => (winCounts[code] - expectedWinCount) ** 2 / expectedWinCount);
+    const chiSquared = sumBy(
+      ticketCodes,
+      code => (winCounts[code] - expectedWinCount) ** 2 / expectedWinCount,
+    );
     expect(chiSquared).toBeLessThan(criticalValue);
   });
 });

@@ -5,7 +5,8 @@ export const COLLECTION_PERIOD_DAYS = 30;
  * A `reserve` is `offered` a prize, or `skipped` if ineligible. An offer is then `claimed`,
  * `lapsed` at its deadline, or `forfeited` when its winner becomes ineligible.
  */
-export type CandidateStatus = 'reserve' | 'skipped' | 'offered' | 'claimed' | 'lapsed' | 'forfeited';
+export type CandidateStatus =
+  'reserve' | 'skipped' | 'offered' | 'claimed' | 'lapsed' | 'forfeited';
 
 export interface Candidate {
   id: string;

@@ -3,9 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import { isInSeason, type Product } from '../products';
 
 type SuggestionReason =
-  | { kind: 'favourite' }
-  | { kind: 'purchased'; purchaseCount: number }
-  | { kind: 'inSeason' };
+  { kind: 'favourite' } | { kind: 'purchased'; purchaseCount: number } | { kind: 'inSeason' };
 
 export interface Suggestion {
   product: Product;
@@ -21,7 +19,12 @@ interface SuggestionSources {
 }
 
 /** Favourites, then purchases, then the season. A product appears once, with its first reason. */
-export function listSuggestions({ catalogue, favouriteIds, purchases, month }: SuggestionSources): Suggestion[] {
+export function listSuggestions({
+  catalogue,
+  favouriteIds,
+  purchases,
+  month,
+}: SuggestionSources): Suggestion[] {
   const productsById = new Map(catalogue.map(product => [product.id, product]));
 
   function suggestProduct(productId: string, reason: SuggestionReason): Suggestion[] {

@@ -27,7 +27,9 @@ export const verifyDrawCommand: AdminCommand = {
     // npm changes the working directory, and keeps the caller's in INIT_CWD.
     const header = await verifyRecordFile(path.resolve(process.env.INIT_CWD ?? '', fileName));
     if (expectedSeedHash && expectedSeedHash.toLowerCase() !== header.seedHash) {
-      throw new OperatorError(`The record's seedHash is ${header.seedHash}, not ${expectedSeedHash}.`);
+      throw new OperatorError(
+        `The record's seedHash is ${header.seedHash}, not ${expectedSeedHash}.`,
+      );
     }
     console.log(`The result of draw ${header.drawId} follows from its record.`);
     console.log(`Seed hash: ${header.seedHash}`);

@@ -44,7 +44,10 @@ export async function expandBaskets<Row extends { basket: unknown }>(
   db: Database,
   rows: Row[],
 ): Promise<(Omit<Row, 'basket'> & { basket: BasketItem[] })[]> {
-  const parsedRows = rows.map(row => ({ row, portions: storedBasketSchema.parse(row.basket ?? []) }));
+  const parsedRows = rows.map(row => ({
+    row,
+    portions: storedBasketSchema.parse(row.basket ?? []),
+  }));
   const productIds = parsedRows.flatMap(({ portions }) => portions.map(item => item.productId));
   const products = await db
     .selectFrom('product')

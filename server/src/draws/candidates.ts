@@ -11,7 +11,11 @@ interface CandidateRow extends Candidate {
   memberId: string | null;
 }
 
-type CandidateQuery = SelectQueryBuilder<DB & { candidate: CandidateRow }, 'candidate', CandidateRow>;
+type CandidateQuery = SelectQueryBuilder<
+  DB & { candidate: CandidateRow },
+  'candidate',
+  CandidateRow
+>;
 
 /** Winners and reserves with their members, in rank order. The caller adds the filter. */
 export function selectCandidates(db: Database): CandidateQuery {
@@ -32,7 +36,9 @@ export function selectCandidates(db: Database): CandidateQuery {
       'drawCandidate.status',
       'drawCandidate.claimBy',
       'drawEntry.memberId',
-      sql<boolean>`(card.status = 'active' and member.deletion_requested_at is null) is true`.as('isEligible'),
+      sql<boolean>`(card.status = 'active' and member.deletion_requested_at is null) is true`.as(
+        'isEligible',
+      ),
     ]);
   return db.selectFrom(candidates.as('candidate')).selectAll().orderBy('rank');
 }

@@ -17,13 +17,18 @@ async function buildDrawRow(
     slotCount: contest?.slotCount ?? null,
     valueLimitCents: contest?.valueLimitCents ?? null,
     houseBasket:
-      contest && (await buildBasketJson(db, contest.houseProductIds, contest, 'contest.houseProductIds')),
+      contest &&
+      (await buildBasketJson(db, contest.houseProductIds, contest, 'contest.houseProductIds')),
     updatedAt: now,
   };
 }
 
 /** Returns the new draw's id. */
-export async function createDraw(db: Database, input: DrawInput & { id?: string }, now: Date): Promise<string> {
+export async function createDraw(
+  db: Database,
+  input: DrawInput & { id?: string },
+  now: Date,
+): Promise<string> {
   const { id } = await db
     .insertInto('draw')
     .values({ ...(await buildDrawRow(db, input, now)), seed: generateSeed() })
@@ -33,7 +38,12 @@ export async function createDraw(db: Database, input: DrawInput & { id?: string 
 }
 
 /** Refuses with 409 to change a draw that has opened. */
-export async function updateDraw(db: Database, drawId: string, input: DrawInput, now: Date): Promise<void> {
+export async function updateDraw(
+  db: Database,
+  drawId: string,
+  input: DrawInput,
+  now: Date,
+): Promise<void> {
   try {
     await db
       .updateTable('draw')

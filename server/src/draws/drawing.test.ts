@@ -4,7 +4,12 @@ import { sql } from 'kysely';
 import { times } from 'lodash';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { createTestDraw, createTestEntrants, insertAnonymousEntries, TEST_DRAW } from '../../test/drawFactories';
+import {
+  createTestDraw,
+  createTestEntrants,
+  insertAnonymousEntries,
+  TEST_DRAW,
+} from '../../test/drawFactories';
 import { createTestMember, createTestProduct, createTestStore } from '../../test/factories';
 import { TEST_START_TIME } from '../../test/testClock';
 import { setUpTestServer } from '../../test/testServer';
@@ -28,7 +33,9 @@ async function drawEntrants(entrantCount) {
   server.clock.set(TEST_DRAW.closesAt);
   await server.scheduler.runDueTasks();
   const { winners, reserves } = await verifyRecord(await fetchRecordLines());
-  return [...winners, ...reserves].map(code => entrants.find(entrant => entrant.ticketCode === code));
+  return [...winners, ...reserves].map(code =>
+    entrants.find(entrant => entrant.ticketCode === code),
+  );
 }
 
 async function advanceDays(dayCount) {
@@ -38,7 +45,9 @@ async function advanceDays(dayCount) {
 
 function fetchOutcomes(members) {
   return Promise.all(
-    members.map(async member => (await member.call(drawRoutes.getDrawEntry, { params })).body.entry.outcome),
+    members.map(
+      async member => (await member.call(drawRoutes.getDrawEntry, { params })).body.entry.outcome,
+    ),
   );
 }
 
@@ -82,7 +91,9 @@ describe('the draw', () => {
     await Promise.all([runDueDraws(server.context), runDueDraws(server.context)]);
     await server.waitForJobs();
 
-    expect(server.inbox.listMessages().map(message => message.subject)).toEqual(times(2, () => 'You won: Copper pan'));
+    expect(server.inbox.listMessages().map(message => message.subject)).toEqual(
+      times(2, () => 'You won: Copper pan'),
+    );
   });
 
   it('gives winners a full 7 days after downtime', async () => {
@@ -121,8 +132,14 @@ describe('a prize', () => {
 
     await Promise.all(times(5, () => postClaim(winner)));
 
-    const rewards = await db.selectFrom('reward').selectAll().where('source', '=', 'draw').execute();
-    expect(rewards).toMatchObject([{ memberId: winner.memberId, kind: 'gift', contents: ['Clementines, 1 kg'] }]);
+    const rewards = await db
+      .selectFrom('reward')
+      .selectAll()
+      .where('source', '=', 'draw')
+      .execute();
+    expect(rewards).toMatchObject([
+      { memberId: winner.memberId, kind: 'gift', contents: ['Clementines, 1 kg'] },
+    ]);
   });
 
   it('cannot be claimed by a reserve', async () => {
@@ -152,13 +169,21 @@ describe('a prize', () => {
 
     await advanceDays(7);
 
-    expect((await server.inbox.takeMessage(winner.email, /lapsed/)).text).toContain('claimed in time');
-    expect((await server.inbox.takeMessage(reserve.email, /You won/)).text).toContain('Sunday 24 January, 20:00');
+    expect((await server.inbox.takeMessage(winner.email, /lapsed/)).text).toContain(
+      'claimed in time',
+    );
+    expect((await server.inbox.takeMessage(reserve.email, /You won/)).text).toContain(
+      'Sunday 24 January, 20:00',
+    );
   });
 
   it('passes on when its winner is blocked', async () => {
     const entrants = await drawEntrants(3);
-    await db.updateTable('card').set({ status: 'blocked' }).where('id', '=', entrants[0].cardId).execute();
+    await db
+      .updateTable('card')
+      .set({ status: 'blocked' })
+      .where('id', '=', entrants[0].cardId)
+      .execute();
 
     await server.scheduler.runDueTasks();
 
@@ -180,12 +205,15 @@ describe('a prize', () => {
 });
 
 describe('the record', () => {
-  it.each([2 * TICKET_BATCH_SIZE, 2 * TICKET_BATCH_SIZE + 1])('verifies with %i entries', async entryCount => {
-    await insertAnonymousEntries(server, params.id, entryCount);
-    await advanceDays(5);
+  it.each([2 * TICKET_BATCH_SIZE, 2 * TICKET_BATCH_SIZE + 1])(
+    'verifies with %i entries',
+    async entryCount => {
+      await insertAnonymousEntries(server, params.id, entryCount);
+      await advanceDays(5);
 
-    expect(await verifyRecord(await fetchRecordLines())).toMatchObject({ entryCount });
-  });
+      expect(await verifyRecord(await fetchRecordLines())).toMatchObject({ entryCount });
+    },
+  );
 
   it('is unchanged by a purge, which leaves the entry anonymous', async () => {
     const [winner] = await drawEntrants(1);

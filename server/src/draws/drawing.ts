@@ -7,7 +7,12 @@ import { lockDraw } from './drawWrites';
 import { allocatePrizes } from './prizes';
 import { readTicketBatches } from './record';
 
-async function runDraw(context: ServerContext, transaction: Database, drawId: string, now: Date): Promise<void> {
+async function runDraw(
+  context: ServerContext,
+  transaction: Database,
+  drawId: string,
+  now: Date,
+): Promise<void> {
   const draw = await lockDraw(transaction, drawId);
   // Another process drew it while this one waited for the lock.
   if (draw.drawnAt !== null) {

@@ -73,7 +73,9 @@ export async function getDrawPage(
       .selectFrom('draw')
       .select('closesAt')
       .where('id', '=', cursor)
-      .executeTakeFirstOrThrow(() => new HttpError(400, 'invalid_cursor', 'That page doesn’t exist.', 'cursor'));
+      .executeTakeFirstOrThrow(
+        () => new HttpError(400, 'invalid_cursor', 'That page doesn’t exist.', 'cursor'),
+      );
     query = query.where(sql<boolean>`(closes_at, id) < (${closesAt}, ${cursor})`);
   }
   const rows = await query.execute();
@@ -82,7 +84,11 @@ export async function getDrawPage(
 }
 
 /** The open draw of `kind` that closes first. */
-export async function findOpenDrawId(db: Database, kind: DrawKind, now: Date): Promise<string | undefined> {
+export async function findOpenDrawId(
+  db: Database,
+  kind: DrawKind,
+  now: Date,
+): Promise<string | undefined> {
   const draw = await db
     .selectFrom('draw')
     .select('id')

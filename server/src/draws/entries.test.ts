@@ -73,7 +73,10 @@ describe('entering', () => {
 
   it('gives someone who rejoins their first ticket and no second one', async () => {
     const { ticketCode } = (await postEntry()).body;
-    await server.db.updateTable('member').set({ deletionRequestedAt: server.clock.now() }).execute();
+    await server.db
+      .updateTable('member')
+      .set({ deletionRequestedAt: server.clock.now() })
+      .execute();
     member = await createTestMember(server, { email: member.email });
 
     expect((await postEntry()).status).toBe(409);
@@ -83,10 +86,12 @@ describe('entering', () => {
   it("reports a repeat without aborting the caller's transaction", async () => {
     const entry = { ...member, drawId: params.id, source: 'quiz' };
 
-    const results = await server.db.transaction().execute(async transaction => [
-      await enterDraw(transaction, entry, server.clock.now()),
-      await enterDraw(transaction, entry, server.clock.now()),
-    ]);
+    const results = await server.db
+      .transaction()
+      .execute(async transaction => [
+        await enterDraw(transaction, entry, server.clock.now()),
+        await enterDraw(transaction, entry, server.clock.now()),
+      ]);
 
     expect(results).toEqual(['entered', 'alreadyEntered']);
     expect(await fetchEntry()).toMatchObject({ source: 'quiz' });
@@ -101,15 +106,27 @@ describe('a basket', () => {
 
   beforeEach(async () => {
     productIdsByName = { Unknown: randomUUID() };
-    for (const [name, portionValueCents] of Object.entries({ Leek: 100, Pear: 200, Brie: 300, Crab: 900 })) {
+    for (const [name, portionValueCents] of Object.entries({
+      Leek: 100,
+      Pear: 200,
+      Brie: 300,
+      Crab: 900,
+    })) {
       productIdsByName[name] = (await createTestProduct(server, { name, portionValueCents })).id;
     }
-    const contest = { slotCount: 2, valueLimitCents: 1000, houseProductIds: [productIdsByName.Pear] };
+    const contest = {
+      slotCount: 2,
+      valueLimitCents: 1000,
+      houseProductIds: [productIdsByName.Pear],
+    };
     params = { id: await createTestDraw(server, { kind: 'basket', contest }) };
   });
 
   it('defaults to the house basket', async () => {
-    expect((await postEntry()).body).toMatchObject({ isHouseBasket: true, basket: [{ name: 'Pear' }] });
+    expect((await postEntry()).body).toMatchObject({
+      isHouseBasket: true,
+      basket: [{ name: 'Pear' }],
+    });
   });
 
   it('may reach both limits, and keeps its order', async () => {
@@ -132,9 +149,14 @@ describe('a basket', () => {
   it('keeps its saved portions and values when the product changes', async () => {
     await postEntry(buildBody('Leek'));
 
-    await server.db.updateTable('product').set({ portionLabel: '2 kg', portionValueCents: 5 }).execute();
+    await server.db
+      .updateTable('product')
+      .set({ portionLabel: '2 kg', portionValueCents: 5 })
+      .execute();
 
-    expect((await fetchEntry()).basket).toMatchObject([{ portionLabel: '1 kg', portionValueCents: 100 }]);
+    expect((await fetchEntry()).basket).toMatchObject([
+      { portionLabel: '1 kg', portionValueCents: 100 },
+    ]);
   });
 
   it('can be replaced under the same ticket', async () => {
@@ -171,7 +193,9 @@ describe('the terms', () => {
   });
 
   it('cannot change from the moment of opening', async () => {
-    await expect(updateDraw(server.db, params.id, changedTerms, new Date(TOMORROW))).rejects.toMatchObject({ code: 'terms_frozen' });
+    await expect(
+      updateDraw(server.db, params.id, changedTerms, new Date(TOMORROW)),
+    ).rejects.toMatchObject({ code: 'terms_frozen' });
   });
 
   it('are frozen against direct SQL too', async () => {
@@ -188,7 +212,10 @@ describe('the terms', () => {
 
     server.clock.set(TOMORROW);
 
-    expect(await fetchDraw()).toMatchObject({ seedHash: expect.stringMatching(/^[0-9a-f]{64}$/), seed: null });
+    expect(await fetchDraw()).toMatchObject({
+      seedHash: expect.stringMatching(/^[0-9a-f]{64}$/),
+      seed: null,
+    });
   });
 });
 
@@ -204,7 +231,12 @@ describe('the list', () => {
     expect(lastPage.nextCursor).toBeUndefined();
   });
 
-  it.each(['nonsense', '5d1c3c0e-6f0b-4a53-9d56-0a7b1f8e2c44'])('refuses the cursor %s', async cursor => {
-    expect((await server.guest.call(drawRoutes.listDraws, { query: { cursor } })).status).toBe(400);
-  });
+  it.each(['nonsense', '5d1c3c0e-6f0b-4a53-9d56-0a7b1f8e2c44'])(
+    'refuses the cursor %s',
+    async cursor => {
+      expect((await server.guest.call(drawRoutes.listDraws, { query: { cursor } })).status).toBe(
+        400,
+      );
+    },
+  );
 });

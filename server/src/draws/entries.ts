@@ -22,12 +22,18 @@ function getOutcome({ drawnAt, status, usedAt }: OutcomeColumns): EntryOutcome {
 }
 
 /** A member's entries in `drawIds`, or in every draw, newest first. */
-export async function listEntries(db: Database, memberId: string, drawIds?: string[]): Promise<DrawEntry[]> {
+export async function listEntries(
+  db: Database,
+  memberId: string,
+  drawIds?: string[],
+): Promise<DrawEntry[]> {
   const rows = await db
     .selectFrom('drawEntry as entry')
     .innerJoin('draw', 'draw.id', 'entry.drawId')
     .leftJoin('drawCandidate as candidate', join =>
-      join.onRef('candidate.drawId', '=', 'entry.drawId').onRef('candidate.ticketCode', '=', 'entry.ticketCode'),
+      join
+        .onRef('candidate.drawId', '=', 'entry.drawId')
+        .onRef('candidate.ticketCode', '=', 'entry.ticketCode'),
     )
     .leftJoin('store', 'store.id', 'candidate.storeId')
     .leftJoin('reward', 'reward.id', 'candidate.rewardId')
@@ -46,7 +52,9 @@ export async function listEntries(db: Database, memberId: string, drawIds?: stri
       'reward.usedAt',
     ])
     .where('entry.memberId', '=', memberId)
-    .$if(drawIds !== undefined, query => query.where('entry.drawId', '=', sql<string>`any(${drawIds})`))
+    .$if(drawIds !== undefined, query =>
+      query.where('entry.drawId', '=', sql<string>`any(${drawIds})`),
+    )
     .orderBy('entry.createdAt', 'desc')
     .execute();
 

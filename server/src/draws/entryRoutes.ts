@@ -16,7 +16,10 @@ function assertCardActive({ cardStatus }: MemberCaller): void {
   }
 }
 
-async function createNotOpenError({ db, clock }: ServerContext, drawId: string): Promise<HttpError> {
+async function createNotOpenError(
+  { db, clock }: ServerContext,
+  drawId: string,
+): Promise<HttpError> {
   const { status } = await getDraw(db, drawId, clock.now());
   const message = status === 'upcoming' ? 'This draw isn’t open yet.' : 'This draw has closed.';
   return new HttpError(422, 'draw_not_open', message);
@@ -40,7 +43,9 @@ export function registerEntryRoutes(router: Router, context: ServerContext): voi
     assertCardActive(caller);
     const { memberId, participantId } = caller;
     const entry = { ...body, drawId, memberId, participantId, source: 'manual' as const };
-    const result = await db.transaction().execute(transaction => enterDraw(transaction, entry, clock.now()));
+    const result = await db
+      .transaction()
+      .execute(transaction => enterDraw(transaction, entry, clock.now()));
     if (result === 'notOpen') {
       throw await createNotOpenError(context, drawId);
     }
@@ -53,7 +58,9 @@ export function registerEntryRoutes(router: Router, context: ServerContext): voi
   router.handle(drawRoutes.saveBasket, async ({ caller, params: { id: drawId }, body }) => {
     assertCardActive(caller);
     const basket = { ...body, drawId, memberId: caller.memberId };
-    const result = await db.transaction().execute(transaction => saveBasket(transaction, basket, clock.now()));
+    const result = await db
+      .transaction()
+      .execute(transaction => saveBasket(transaction, basket, clock.now()));
     if (result === 'notOpen') {
       throw await createNotOpenError(context, drawId);
     }

@@ -19,7 +19,11 @@ interface NewEntry extends Pick<DrawEntry, 'drawId' | 'source'> {
 }
 
 /** The shared lock makes the draw wait for this transaction, so a late entry is never left out. */
-function lockOpenDraw(transaction: Database, drawId: string, now: Date): Promise<OpenDraw | undefined> {
+function lockOpenDraw(
+  transaction: Database,
+  drawId: string,
+  now: Date,
+): Promise<OpenDraw | undefined> {
   return transaction
     .selectFrom('draw')
     .select(['kind', 'slotCount', 'valueLimitCents'])

@@ -19,7 +19,9 @@ export const drawsFeature: Feature = {
       return { items: await listDraws(db, drawIds, clock.now()), nextCursor };
     });
     router.handle(drawRoutes.getDraw, ({ params }) => getDraw(db, params.id, clock.now()));
-    router.handle(drawRoutes.getDrawRecord, ({ params }) => createRecordStream(db, params.id, clock.now()));
+    router.handle(drawRoutes.getDrawRecord, ({ params }) =>
+      createRecordStream(db, params.id, clock.now()),
+    );
     registerEntryRoutes(router, context);
   },
   jobs: [prizeOfferedMailJob, prizeLapsedMailJob],

@@ -39,7 +39,8 @@ export const prizeLapsedMailJob: Job = {
       return;
     }
     const { prize } = await getDraw(db, winner.drawId, clock.now());
-    const reason = winner.status === 'lapsed' ? 'it wasn’t claimed in time' : 'your card was blocked';
+    const reason =
+      winner.status === 'lapsed' ? 'it wasn’t claimed in time' : 'your card was blocked';
     await sendMemberMail(context, {
       memberId: winner.memberId,
       topic: 'account',

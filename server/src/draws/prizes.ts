@@ -1,9 +1,5 @@
 import { addDays, addMilliseconds, DAY_MS } from '@punnet/domain/calendar';
-import {
-  CLAIM_PERIOD_DAYS,
-  COLLECTION_PERIOD_DAYS,
-  planStatusChanges,
-} from '@punnet/domain/draws';
+import { CLAIM_PERIOD_DAYS, COLLECTION_PERIOD_DAYS, planStatusChanges } from '@punnet/domain/draws';
 
 import { getChainDate } from '../chain/chainDate';
 import type { ServerContext } from '../platform/context';

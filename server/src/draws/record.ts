@@ -35,7 +35,11 @@ async function* generateRecordText(db: Database, header: RecordHeader): AsyncGen
 }
 
 /** The stream holds no database connection while it waits for a slow reader. */
-export async function createRecordStream(db: Database, drawId: string, now: Date): Promise<Readable> {
+export async function createRecordStream(
+  db: Database,
+  drawId: string,
+  now: Date,
+): Promise<Readable> {
   const { seed, seedHash, entryCount, winnerCount } = await getDraw(db, drawId, now);
   if (seed === null || seedHash === null) {
     throw new HttpError(409, 'not_drawn', 'The record is published after the draw.');

@@ -1,4 +1,9 @@
-import { type RankedTicket, rankTickets, type RecordHeader, recordHeaderSchema } from '@punnet/domain/draws';
+import {
+  type RankedTicket,
+  rankTickets,
+  type RecordHeader,
+  recordHeaderSchema,
+} from '@punnet/domain/draws';
 import isEqual from 'lodash/isEqual.js';
 
 import { OperatorError } from '../platform/operatorError';
@@ -17,13 +22,19 @@ function parseHeader(line: string): RecordHeader {
   }
 }
 
-function assertHeaderMatches(header: RecordHeader, ranking: RankedTicket[], ticketCount: number): void {
+function assertHeaderMatches(
+  header: RecordHeader,
+  ranking: RankedTicket[],
+  ticketCount: number,
+): void {
   const rankedCodes = ranking.map(ticket => ticket.ticketCode);
   if (hashText(header.seed) !== header.seedHash) {
     throw createRecordError('seedHash is not the SHA-256 of seed');
   }
   if (ticketCount !== header.entryCount) {
-    throw createRecordError(`entryCount is ${header.entryCount}, but it lists ${ticketCount} tickets`);
+    throw createRecordError(
+      `entryCount is ${header.entryCount}, but it lists ${ticketCount} tickets`,
+    );
   }
   if (!isEqual(header.winners, rankedCodes.slice(0, header.winnerCount))) {
     throw createRecordError('winners do not follow from the seed and the tickets');
@@ -34,7 +45,9 @@ function assertHeaderMatches(header: RecordHeader, ranking: RankedTicket[], tick
 }
 
 /** Repeats a draw from its record, in constant memory. Throws an OperatorError on a mismatch. */
-export async function verifyRecord(lines: AsyncIterable<string> | Iterable<string>): Promise<RecordHeader> {
+export async function verifyRecord(
+  lines: AsyncIterable<string> | Iterable<string>,
+): Promise<RecordHeader> {
   let header: RecordHeader | undefined;
   let ranking: RankedTicket[] = [];
   let batch: string[] = [];

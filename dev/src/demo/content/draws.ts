@@ -9,12 +9,14 @@ interface DemoPrize {
 export const demoWeeklyPrizes: DemoPrize[] = [
   {
     prize: 'Cast-iron casserole',
-    description: 'Enamelled, 26 cm across and big enough for six. It goes from hob to oven to table.',
+    description:
+      'Enamelled, 26 cm across and big enough for six. It goes from hob to oven to table.',
     picture: 'drawing:casserole',
   },
   {
     prize: 'Stand mixer',
-    description: 'A 4.8-litre steel bowl with a whisk, a beater and a dough hook for Sunday brioche.',
+    description:
+      'A 4.8-litre steel bowl with a whisk, a beater and a dough hook for Sunday brioche.',
     picture: 'drawing:stand-mixer',
   },
   {
@@ -24,12 +26,14 @@ export const demoWeeklyPrizes: DemoPrize[] = [
   },
   {
     prize: 'Copper pan',
-    description: 'Solid copper with a steel lining. It answers the flame at once, so sauces never catch.',
+    description:
+      'Solid copper with a steel lining. It answers the flame at once, so sauces never catch.',
     picture: 'drawing:copper-pan',
   },
   {
     prize: 'Fondue set for six',
-    description: 'A glazed pot with its burner and six long forks. All it needs is cheese and company.',
+    description:
+      'A glazed pot with its burner and six long forks. All it needs is cheese and company.',
     picture: 'noto:fondue',
   },
 ];

@@ -1,0 +1,123 @@
+import { radii, sizes } from '@punnet/brand/tokens';
+import { findExceededLimit, getBasketValueCents } from '@punnet/domain/draws';
+import times from 'lodash/times';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { FieldError } from '../../components/FieldError';
+import { IconButton } from '../../components/IconButton';
+import { Thumbnail } from '../../components/Picture';
+import { Footer } from '../../components/Screen';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { Crate } from '../../features/draws/Crate';
+import { createStyles, useTheme } from '../../libs/theme';
+import { useChain } from '../../services/useChain';
+import type { Basket } from './useBasket';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+
+const THUMBNAIL_WIDTH = 40;
+
+function BasketSlots({ basket }: { basket: Basket }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.slots}
+    >
+      {basket.products.map(({ id, name, image, department }) => (
+        <Touchable
+          key={id}
+          label={t('draws.picker.removeProduct', { name })}
+          onPress={() => basket.skipProduct(id)}
+          style={styles.slot}
+        >
+          <Thumbnail image={image} tint={department} width={THUMBNAIL_WIDTH} />
+        </Touchable>
+      ))}
+      {times(basket.limits.slotCount - basket.products.length, index => (
+        <View key={index} style={styles.slot}>
+          <View style={styles.emptySlot} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+/** The picks so far, above `children`. With the keyboard up, only the totals stay. */
+export function BasketTray({
+  basket,
+  children,
+}: {
+  basket: Basket;
+  children: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useChain();
+  const { isLargeText } = useTheme();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { products, limits } = basket;
+  const valueLimit = formatMoney(limits.valueLimitCents);
+  const exceededLimit = findExceededLimit(products, limits);
+
+  return (
+    <Footer>
+      <Row gap="md">
+        {!isLargeText && <Crate products={products} width={60} />}
+        <Column fill accessible aria-live="polite">
+          <Text variant="label">
+            {t('draws.picker.pickedCount', {
+              pickedCount: products.length,
+              slotCount: limits.slotCount,
+            })}
+          </Text>
+          <Text variant="small" color="muted">
+            {t('draws.picker.value', {
+              value: formatMoney(getBasketValueCents(products)),
+              valueLimit,
+            })}
+          </Text>
+        </Column>
+        <IconButton
+          label={t('draws.picker.undo')}
+          icon="arrow-undo-outline"
+          fill="panel"
+          isDisabled={!basket.canUndo}
+          onPress={basket.undoChange}
+        />
+      </Row>
+      {!isKeyboardVisible && (
+        <>
+          <BasketSlots basket={basket} />
+          <FieldError
+            message={exceededLimit && t(`draws.picker.limits.${exceededLimit}`, { valueLimit })}
+          />
+          {children}
+        </>
+      )}
+    </Footer>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  slots: { flexGrow: 1, justifyContent: 'space-between' },
+  slot: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  emptySlot: {
+    width: THUMBNAIL_WIDTH,
+    height: THUMBNAIL_WIDTH,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.muted,
+    opacity: 0.5,
+  },
+}));

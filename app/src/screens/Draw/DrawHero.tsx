@@ -1,0 +1,45 @@
+import ConfettiDrawing from '@punnet/brand/drawings/confetti.svg';
+import { radii, spacing } from '@punnet/brand/tokens';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Drawing } from '../../components/Drawing';
+import { HeroPicture } from '../../components/HeroScreen';
+import { Crate } from '../../features/draws/Crate';
+import type { DrawWithEntry } from '../../features/draws/useDraws';
+import { createStyles } from '../../libs/theme';
+
+const CRATE_WIDTH = 250;
+
+export function DrawHero({ draw, entry }: DrawWithEntry): ReactNode {
+  const styles = useStyles();
+  return (
+    <View>
+      {draw.contest ? (
+        <View style={styles.crateFrame}>
+          <View style={styles.halo} />
+          <Crate products={entry?.basket ?? draw.contest.houseBasket} width={CRATE_WIDTH} />
+        </View>
+      ) : (
+        <HeroPicture image={draw.image} tint="peach" />
+      )}
+      {entry?.outcome === 'offered' && (
+        <View style={StyleSheet.absoluteFill}>
+          <Drawing source={ConfettiDrawing} width="100%" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  crateFrame: { alignItems: 'center', paddingTop: spacing.xxl, paddingBottom: spacing.gutter },
+  halo: {
+    position: 'absolute',
+    top: spacing.sm,
+    width: CRATE_WIDTH,
+    height: CRATE_WIDTH,
+    borderRadius: radii.pill,
+    backgroundColor: colors.halo,
+  },
+}));
