@@ -21,6 +21,8 @@ create table draw (
   -- Secret until drawn_at is set.
   seed text not null,
   drawn_at timestamptz,
+  -- The last ticket code for which the result mail has been queued.
+  result_mail_cursor text not null default '',
   updated_at timestamptz not null,
   check (opens_at < closes_at),
   check (drawn_at >= closes_at),
@@ -34,7 +36,7 @@ create index on draw (closes_at, id);
 -- SQL never calls now(), so updated_at carries the server's clock to this trigger.
 create function refuse_changed_draw_terms() returns trigger language plpgsql as $$
 declare
-  mutable_columns constant text[] := '{drawn_at, updated_at}';
+  mutable_columns constant text[] := '{drawn_at, result_mail_cursor, updated_at}';
 begin
   if to_jsonb(new) - mutable_columns <> to_jsonb(old) - mutable_columns and (
     greatest(old.updated_at, new.updated_at) >= old.opens_at
@@ -53,6 +55,7 @@ create trigger draw_terms_frozen before update on draw
 
 -- An entry outlives its member, so that the published record still verifies.
 create table draw_entry (
+  id uuid primary key default gen_random_uuid(),
   draw_id uuid not null references draw,
   -- The record lists ticket codes in byte order.
   ticket_code text collate "C" not null,
@@ -62,7 +65,7 @@ create table draw_entry (
   -- Null for the house basket, and in a weekly draw.
   basket jsonb,
   created_at timestamptz not null,
-  primary key (draw_id, ticket_code),
+  unique (draw_id, ticket_code),
   unique (participant_id, draw_id),
   check (member_id is null or participant_id is not null)
 );
@@ -115,7 +118,7 @@ create table draw_candidate (
   claimed_at timestamptz,
   store_id uuid references store on delete set null,
   reward_id uuid unique references reward on delete set null,
-  foreign key (draw_id, ticket_code) references draw_entry,
+  foreign key (draw_id, ticket_code) references draw_entry (draw_id, ticket_code),
   unique (draw_id, ticket_code),
   unique (draw_id, rank),
   check ((claim_by is null) = (status in ('reserve', 'skipped')))

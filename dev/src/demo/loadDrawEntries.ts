@@ -3,7 +3,7 @@ import { selectCandidates } from '@punnet/server/draws/candidates';
 import { generateTicketCode, hashText } from '@punnet/server/draws/drawCrypto';
 import { runDueDraws } from '@punnet/server/draws/drawing';
 import { claimPrize } from '@punnet/server/draws/prizes';
-import { createMember, findMemberIdByEmail } from '@punnet/server/members/members';
+import { createMember, findMemberIdByEmail, updateMember } from '@punnet/server/members/members';
 import type { ServerContext } from '@punnet/server/platform/context';
 
 import { demoEntrantNames } from './content/draws';
@@ -21,10 +21,17 @@ interface DemoDraw {
 
 async function loadEntrant({ db }: ServerContext, firstName: string): Promise<string> {
   const email = `${firstName.toLowerCase()}.entrant@example.com`;
-  return (
-    (await findMemberIdByEmail(db, email)) ??
-    createMember(db, { email, firstName, acceptRules: true }, ENTRANT_JOIN_DATE)
+  const existingId = await findMemberIdByEmail(db, email);
+  if (existingId) {
+    return existingId;
+  }
+  const memberId = await createMember(
+    db,
+    { email, firstName, acceptRules: true },
+    ENTRANT_JOIN_DATE,
   );
+  await updateMember(db, memberId, { notifyDraws: false, notifyRewards: false });
+  return memberId;
 }
 
 /** Assigns the tickets so that `memberIds` rank in order, which keeps the demo's history stable. */
@@ -48,6 +55,11 @@ async function insertRankedEntries(
     },
   );
   await db.insertInto('drawEntry').values(entries).execute();
+}
+
+/** Keeps the demo's history out of the inbox. A tilde sorts after every ticket code. */
+async function skipResultMail({ db }: ServerContext, drawId: string): Promise<void> {
+  await db.updateTable('draw').set({ resultMailCursor: '~' }).where('id', '=', drawId).execute();
 }
 
 async function claimEntrantPrizes(context: ServerContext, entrantIds: string[]): Promise<void> {
@@ -79,10 +91,11 @@ export async function loadDemoDrawEntries(context: ServerContext, memberId: stri
     .execute();
 
   for (const draw of emptyDraws.filter(({ id }) => isDemoId(id))) {
-    const memberIds =
-      draw.closesAt <= now ? [...entrantIds, memberId] : entrantIds.slice(0, draw.winnerCount - 1);
-    if (memberIds.length > 0) {
-      await insertRankedEntries(context, draw, memberIds);
+    if (draw.closesAt <= now) {
+      await insertRankedEntries(context, draw, [...entrantIds, memberId]);
+      await skipResultMail(context, draw.id);
+    } else if (draw.winnerCount > 1) {
+      await insertRankedEntries(context, draw, entrantIds.slice(0, draw.winnerCount - 1));
     }
   }
   await runDueDraws(context);

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@punnet/domain/calendar';
 import { drawRoutes } from '@punnet/domain/draws';
 import { sql } from 'kysely';
-import { times } from 'lodash';
+import { countBy, times } from 'lodash';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import {
@@ -91,9 +91,20 @@ describe('the draw', () => {
     await Promise.all([runDueDraws(server.context), runDueDraws(server.context)]);
     await server.waitForJobs();
 
-    expect(server.inbox.listMessages().map(message => message.subject)).toEqual(
-      times(2, () => 'You won: Copper pan'),
-    );
+    expect(countBy(server.inbox.listMessages(), 'subject')).toEqual({
+      'You won: Copper pan': 2,
+      'The draw has been made: Copper pan': 3,
+    });
+  });
+
+  it('mails only the winners among members who turned draw notifications off', async () => {
+    await createTestEntrants(server, params.id, 5);
+    await db.updateTable('member').set({ notifyDraws: false }).execute();
+
+    await advanceDays(5);
+    await server.waitForJobs();
+
+    expect(countBy(server.inbox.listMessages(), 'subject')).toEqual({ 'You won: Copper pan': 2 });
   });
 
   it('gives winners a full 7 days after downtime', async () => {

@@ -6,6 +6,7 @@ import { hashText } from './drawCrypto';
 import { lockDraw } from './drawWrites';
 import { allocatePrizes } from './prizes';
 import { readTicketBatches } from './record';
+import { queueResultMailJob } from './resultMail';
 
 async function runDraw(
   context: ServerContext,
@@ -30,6 +31,7 @@ async function runDraw(
       .execute();
   }
   await allocatePrizes(context, transaction, draw);
+  await context.jobs.enqueue(transaction, queueResultMailJob, [drawId]);
 
   await transaction.updateTable('draw').set({ drawnAt: now }).where('id', '=', drawId).execute();
   await transaction

@@ -9,6 +9,7 @@ import { registerEntryRoutes } from './entryRoutes';
 import { prizeLapsedMailJob, prizeOfferedMailJob } from './prizeMail';
 import { reallocateUnclaimedPrizes } from './prizes';
 import { createRecordStream } from './record';
+import { queueResultMailJob, resultMailJob } from './resultMail';
 
 export const drawsFeature: Feature = {
   registerRoutes(router, context) {
@@ -24,7 +25,7 @@ export const drawsFeature: Feature = {
     );
     registerEntryRoutes(router, context);
   },
-  jobs: [prizeOfferedMailJob, prizeLapsedMailJob],
+  jobs: [prizeOfferedMailJob, prizeLapsedMailJob, queueResultMailJob, resultMailJob],
   scheduledTasks: [
     { name: 'freeze-opened-draws', run: ({ db, clock }) => freezeOpenedDraws(db, clock.now()) },
     { name: 'run-due-draws', run: runDueDraws },

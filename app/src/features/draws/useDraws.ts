@@ -31,6 +31,11 @@ export function useInvalidateDraws(): () => Promise<void> {
   return useCallback(() => apiCache.invalidate(...Object.values(drawRoutes)), [apiCache]);
 }
 
+async function refetchQueries(queries: Loadable<unknown>[]): Promise<{ error: unknown }> {
+  const results = await Promise.all(queries.map(query => query.refetch()));
+  return { error: results.find(result => result.error)?.error };
+}
+
 function applyCurrentStatus(draw: Draw, now: number): Draw {
   return { ...draw, status: getDrawStatus(draw, now) };
 }
@@ -64,7 +69,7 @@ export function useDraws(cursor?: string): Loadable<DrawPage> {
   return {
     data: items && { items, nextCursor: drawsQuery.data?.nextCursor },
     error: drawsQuery.error ?? entriesQuery.error,
-    refetch: invalidateDraws,
+    refetch: () => refetchQueries(member ? [drawsQuery, entriesQuery] : [drawsQuery]),
   };
 }
 
@@ -82,7 +87,7 @@ export function useDraw(drawId: string): Loadable<DrawWithEntry> {
   return {
     data: draw && entry !== undefined ? { draw: applyCurrentStatus(draw, now), entry } : undefined,
     error: drawQuery.error ?? entryQuery.error,
-    refetch: firstPage.refetch,
+    refetch: () => refetchQueries(member ? [drawQuery, entryQuery] : [drawQuery]),
   };
 }
 
