@@ -61,7 +61,12 @@ export function RootStack({
       <Stack.Screen name="Draws" component={DrawsScreen} />
       <Stack.Screen name="Draw" component={DrawScreen} />
       <Stack.Screen name="DrawRules" component={DrawRulesScreen} />
-      <Stack.Screen name="BasketPicker" component={BasketPickerScreen} />
+      <Stack.Screen
+        name="BasketPicker"
+        component={BasketPickerScreen}
+        // Swiping back from anywhere would compete with swiping a card.
+        options={{ fullScreenGestureEnabled: false }}
+      />
       <Stack.Screen name="ClaimPrize" component={ClaimPrizeScreen} />
       <Stack.Screen name="Recipe" component={RecipeScreen} />
       <Stack.Screen name="RecipePlayback" component={RecipePlaybackScreen} />

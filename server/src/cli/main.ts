@@ -5,8 +5,9 @@ import { loadEnvironment, parseDataSettings } from '../platform/settings';
 import type { AdminCommand, DatabaseContext } from './command';
 import { importCommand } from './importCommand';
 import { tillKeyCommand } from './tillKeyCommand';
+import { verifyDrawCommand } from './verifyDrawCommand';
 
-const commands: AdminCommand[] = [importCommand, tillKeyCommand];
+const commands: AdminCommand[] = [importCommand, tillKeyCommand, verifyDrawCommand];
 
 async function withDatabase(run: (context: DatabaseContext) => Promise<void>): Promise<void> {
   const settings = parseDataSettings(loadEnvironment());

@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { ShortcutRow } from '../../components/ShortcutTile';
 import { Column } from '../../components/Stack';
 import { TabToolbar } from '../../components/Toolbar';
 import { useCard } from '../../features/card/CardProvider';
-import { GameShortcut } from '../../features/game/GameShortcut';
-import { QuizShortcut } from '../../features/quiz/QuizShortcut';
+import { WonPrizeBanners } from '../../features/draws/WonPrizeBanners';
 import { ReceiptsShortcut } from '../../features/receipts/ReceiptsShortcut';
 import { UseFirstSection } from '../../features/receipts/UseFirstSection';
 import { SeasonalRecipesSection } from '../../features/recipes/SeasonalRecipesSection';
@@ -18,6 +18,12 @@ import { useMember } from '../../services/useMember';
 import { Greeting } from './Greeting';
 import { JoinBanner } from './JoinBanner';
 import { OffersSection } from './OffersSection';
+import { PrizesSection } from './PrizesSection';
+
+/** A section that fails to render leaves the others in place. */
+function IsolatedSections({ children }: { children: ReactNode }): ReactNode {
+  return Children.map(children, section => <ErrorBoundary isInline>{section}</ErrorBoundary>);
+}
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +31,7 @@ export function HomeScreen(): ReactNode {
   const queryClient = useQueryClient();
   const { refreshPoints } = useCard();
 
-  async function refresh(): Promise<{ error: unknown }> {
+  async function refreshSections(): Promise<{ error: unknown }> {
     refreshPoints();
     try {
       await queryClient.invalidateQueries({}, { throwOnError: true });
@@ -37,24 +43,26 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen toolbar={<TabToolbar title={t('common.appName')} />}>
-      <ScrollBody onRefresh={refresh}>
+      <ScrollBody onRefresh={refreshSections}>
         <Column>
-          <Greeting />
-          {member ? <OffersSection /> : <JoinBanner />}
+          <IsolatedSections>
+            <Greeting />
+            <WonPrizeBanners />
+            {member ? <OffersSection /> : <JoinBanner />}
+          </IsolatedSections>
         </Column>
-        <ShortcutRow>
-          <QuizShortcut />
-          <GameShortcut />
-        </ShortcutRow>
-        <UseFirstSection />
-        {member && (
-          <ShortcutRow>
-            <RewardsShortcut />
-            <ReceiptsShortcut />
-          </ShortcutRow>
-        )}
-        <SeasonalRecipesSection />
-        <NearestStoreCard />
+        <IsolatedSections>
+          <PrizesSection />
+          <UseFirstSection />
+          {member && (
+            <ShortcutRow>
+              <RewardsShortcut />
+              <ReceiptsShortcut />
+            </ShortcutRow>
+          )}
+          <SeasonalRecipesSection />
+          <NearestStoreCard />
+        </IsolatedSections>
       </ScrollBody>
     </Screen>
   );
