@@ -16,6 +16,7 @@ it.each([
   ['St Etienne', 'Saint-Étienne'],
   ['ste-foy', 'Sainte Foy'],
   ['Saint Albans', 'St. Albans'],
+  ['Lyon 4ème', 'Lyon 04'],
   ['kings lynn', 'King’s Lynn'],
 ])('gives %s and %s the same key', (typedName, listedName) => {
   expect(getPlaceKey(typedName)).toBe(getPlaceKey(listedName));
@@ -61,6 +62,24 @@ it('ranks an exact name before a longer one that is closer to a store', () => {
   ];
 
   expect(rankPostcodes(rows, 'vienne')).toEqual(['38200', '95510']);
+});
+
+it('ranks a town that has a store before an exact name without one', () => {
+  const rows = [
+    createPlace('Le Pré', '88000', 48.17, 6.45),
+    createPlace('Le Pré-Saint-Gervais', '93310', 48.88, 2.4),
+  ];
+
+  expect(rankPostcodes(rows, 'le pre')).toEqual(['93310', '88000']);
+});
+
+it('keeps only the district that was typed', () => {
+  const rows = [
+    createPlace('Paris 01', '75001', 48.86, 2.34),
+    createPlace('Paris 11', '75011', 48.86, 2.38),
+  ];
+
+  expect(rankPostcodes(rows, 'Paris 1er')).toEqual(['75001']);
 });
 
 it('drops partial words once a whole word matches', () => {

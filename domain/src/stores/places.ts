@@ -9,9 +9,11 @@ import type { Coordinates, Place } from './schemas';
 const MAX_PLACE_COUNT = 6;
 /** Postcode rows with one name that lie further apart than this belong to different towns. */
 const TOWN_RADIUS_KM = 25;
+/** A town with a store this close to its centre is taken to have a store of its own. */
+const OWN_STORE_RADIUS_KM = 5;
 const BRITISH_POSTCODE_PATTERN = /^(([A-Z]{1,2}\d\d?)[A-Z]?)(\d[A-Z]{2})?$/;
-/** As in "Paris 14" and "Marseille 1er". */
-const DISTRICT_SUFFIX_PATTERN = / \d\w*$/;
+/** As in "Lyon 04" and "Marseille 1er". */
+const DISTRICT_SUFFIX_PATTERN = / 0?(\d+)\w*$/;
 
 export function normalizePostcode(postcode: string): string {
   return postcode.toUpperCase().replace(/[\s-]/g, '');
@@ -28,7 +30,9 @@ export function listPostcodeCandidates(text: string): string[] {
 }
 
 function normalizePlaceName(name: string): string {
-  return normalizeSearchText(name).replace(/\bst(e?) /g, 'saint$1 ');
+  return normalizeSearchText(name)
+    .replace(/\bst(e?) /g, 'saint$1 ')
+    .replace(DISTRICT_SUFFIX_PATTERN, ' $1');
 }
 
 /** Equal for "St Étienne" and "Saint-Etienne", and for "King's Lynn" and "Kings Lynn". */
@@ -59,7 +63,7 @@ function mergeTowns(rows: readonly Place[]): Place[] {
 
 /**
  * Turns the postcode rows whose names start with `text` into towns, likeliest first. Whole words
- * exclude partial ones. Exact names rank first, then the towns closest to a store.
+ * exclude partial ones. Towns with a store rank first, then exact names, then those near a store.
  */
 export function rankPlaces(
   rows: readonly Place[],
@@ -69,12 +73,15 @@ export function rankPlaces(
   const isExactMatch = (town: Place): boolean => getPlaceKey(town.name) === getPlaceKey(text);
   const isWordMatch = (town: Place): boolean =>
     isExactMatch(town) || normalizePlaceName(town.name).startsWith(`${normalizePlaceName(text)} `);
+  const getStoreDistanceKm = (town: Place): number =>
+    Math.min(...stores.map(store => getDistanceKm(town, store)));
 
-  const towns = mergeTowns(rows);
+  const towns = DISTRICT_SUFFIX_PATTERN.test(normalizePlaceName(text)) ? rows : mergeTowns(rows);
   const candidates = towns.some(isWordMatch) ? towns.filter(isWordMatch) : towns;
   return sortBy(
     candidates,
+    town => getStoreDistanceKm(town) > OWN_STORE_RADIUS_KM,
     town => !isExactMatch(town),
-    town => Math.min(...stores.map(store => getDistanceKm(town, store))),
+    getStoreDistanceKm,
   ).slice(0, MAX_PLACE_COUNT);
 }

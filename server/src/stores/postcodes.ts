@@ -75,7 +75,9 @@ export async function findPlaces(
     return [postcodePlace];
   }
 
-  const key = getPlaceKey(text);
+  // What follows a comma is a region or a country.
+  const [name = ''] = text.split(',');
+  const key = getPlaceKey(name);
   const rows = await db
     .selectFrom('postcode')
     .select(PLACE_COLUMNS)
@@ -85,7 +87,7 @@ export async function findPlaces(
     .orderBy('code')
     .limit(MAX_MATCHING_ROW_COUNT)
     .execute();
-  return rankPlaces(rows, text, stores);
+  return rankPlaces(rows, name, stores);
 }
 
 /** The given position, else the centre of the given postcode where it is known. */

@@ -35,6 +35,7 @@ it.each([
   [{ q: '42 000' }, 'Lyon'],
   [{ q: '93200 Saint-Denis' }, 'Paris'],
   [{ q: 'sw1a1aa' }, 'London'],
+  [{ q: 'Westminster, UK' }, 'London'],
   [{ q: 'st etienne' }, 'Lyon'],
   [{ q: 'Saint-Éti' }, 'Lyon'],
 ])('answers %j with the store in %s first', async (query, expectedCity) => {

@@ -8,6 +8,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsOnline } from '../../libs/network';
 import { formatPlace } from './storeText';
 import type { PlaceSearch } from './usePlaceSearch';
 
@@ -48,6 +49,7 @@ interface PlaceSearchStatusProps {
 
 export function PlaceSearchStatus({ search, isUnknownPlace }: PlaceSearchStatusProps): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { text, place, otherPlaces, isLoading, error } = search;
 
   if (place || isLoading) {
@@ -62,6 +64,9 @@ export function PlaceSearchStatus({ search, isUnknownPlace }: PlaceSearchStatusP
   }
   if (!isUnknownPlace) {
     return null;
+  }
+  if (error && !isOnline) {
+    return <Notice icon="cloud-offline-outline" message={t('stores.searchOffline', { text })} />;
   }
   if (error) {
     return <ErrorState isInline error={error} onRetry={search.retry} />;
