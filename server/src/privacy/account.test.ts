@@ -1,6 +1,7 @@
+import { DAY_MS } from '@punnet/domain/calendar';
 import { cardRoutes } from '@punnet/domain/card';
 import { memberRoutes } from '@punnet/domain/members';
-import { privacyRoutes } from '@punnet/domain/privacy';
+import { privacyRoutes, PURGE_DELAY_DAYS } from '@punnet/domain/privacy';
 import { productRoutes } from '@punnet/domain/products';
 import { tillRoutes } from '@punnet/domain/till';
 import { describe, expect, it } from 'vitest';
@@ -9,6 +10,7 @@ import { createTestMember, createTestProduct, createTestTill } from '../../test/
 import { createTestClient } from '../../test/testClient';
 import { setUpTestServer } from '../../test/testServer';
 import { createSession } from '../auth/sessions';
+import { purgeDeletedAccounts } from './deletion';
 
 const server = await setUpTestServer();
 
@@ -79,5 +81,29 @@ describe('deleting an account', () => {
 
     expect(newMember.memberId).not.toBe(member.memberId);
     expect(newMember.participantId).toBe(member.participantId);
+  });
+});
+
+describe('the purge', () => {
+  async function listMemberIdsAfter(milliseconds) {
+    server.clock.advance(milliseconds);
+    await purgeDeletedAccounts(server.context);
+    const members = await server.db.selectFrom('member').select('id').execute();
+    return members.map(member => member.id);
+  }
+
+  it('keeps a deleted account until the delay has passed', async () => {
+    const member = await createTestMember(server);
+    await member.call(privacyRoutes.deleteAccount);
+
+    expect(await listMemberIdsAfter(PURGE_DELAY_DAYS * DAY_MS - 1)).toEqual([member.memberId]);
+  });
+
+  it('removes the deleted account, and not the new one with its address', async () => {
+    const member = await createTestMember(server);
+    await member.call(privacyRoutes.deleteAccount);
+    const newMember = await createTestMember(server, { email: member.email });
+
+    expect(await listMemberIdsAfter(PURGE_DELAY_DAYS * DAY_MS)).toEqual([newMember.memberId]);
   });
 });

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { JoinButtons } from '../../features/account/MembersOnly';
 import { useCard } from '../../features/card/CardProvider';
 import { useFavouriteIds } from '../../features/products/useFavouriteIds';
+import { useRewards } from '../../features/rewards/useRewards';
 import { createStyles } from '../../libs/theme';
 
 const AVATAR_SIZE = 80;
@@ -55,6 +56,7 @@ export function MemberHeader({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { card } = useCard();
+  const rewards = useRewards('available').data?.items;
   const favouriteIds = useFavouriteIds().data;
 
   return (
@@ -69,6 +71,7 @@ export function MemberHeader({ member }: { member: Member }): ReactNode {
       <Figures
         figures={[
           { label: t('profile.points'), value: formatCount(card?.points) },
+          { label: t('profile.rewards'), value: formatCount(rewards?.length) },
           { label: t('profile.favourites'), value: formatCount(favouriteIds?.length) },
         ]}
       />
