@@ -27,7 +27,7 @@ export const starterRecipes: DemoRecipe[] = [
       },
       {
         text: 'Pour in the stock and simmer until a slice of carrot crushes easily.',
-        ingredients: [['vegetable stock', 1, 'l']],
+        ingredients: [['vegetable stock', 900, 'ml']],
         timer: { label: 'Simmer', minutes: 20 },
       },
       {
