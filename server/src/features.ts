@@ -8,6 +8,7 @@ import { listFeature } from './list/feature';
 import { mediaFeature } from './media/feature';
 import { membersFeature } from './members/feature';
 import { offersFeature } from './offers/feature';
+import { officeFeature } from './office/feature';
 import type { Feature } from './platform/feature';
 import { pointsFeature } from './points/feature';
 import { createPrivacyFeature } from './privacy/feature';
@@ -30,6 +31,7 @@ const dataFeatures: Feature[] = [
   mediaFeature,
   membersFeature,
   offersFeature,
+  officeFeature,
   pointsFeature,
   productsFeature,
   quizFeature,

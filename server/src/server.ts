@@ -9,6 +9,7 @@ import { createHttpServer } from './platform/http/httpServer';
 import { createRouter } from './platform/http/router';
 import { startJobQueue } from './platform/jobs/jobQueue';
 import { createScheduler, type Scheduler } from './platform/jobs/scheduler';
+import { authenticateStaff } from './staff/staffSessions';
 import { authenticateTill } from './till/tillKeys';
 
 export interface Server {
@@ -30,6 +31,8 @@ export function createAuthenticators(context: ServerContext): Authenticators {
   return {
     member: request => authenticateMember(context, readBearerToken(request)),
     till: request => authenticateTill(context, readBearerToken(request)),
+    editor: request => authenticateStaff(context, request, 'editor'),
+    admin: request => authenticateStaff(context, request, 'admin'),
   };
 }
 

@@ -11,6 +11,7 @@ import { loadDemoOffers } from './loadOffers';
 import { loadDemoQuizzes } from './loadQuizzes';
 import { loadDemoReceipts } from './loadReceipts';
 import { loadDemoRecipes } from './loadRecipes';
+import { loadDemoStaff } from './loadStaff';
 
 /** Adds the editorial content that is missing for the clock's date. It creates no account. */
 export async function loadDemoContent(context: ServerContext): Promise<void> {
@@ -26,6 +27,7 @@ export async function loadDemoContent(context: ServerContext): Promise<void> {
 
 /** Adds the test logins, and what they did up to the clock's date. */
 export async function loadDemoAccounts(context: ServerContext): Promise<void> {
+  await loadDemoStaff(context);
   const memberId = await loadDemoMember(context);
   await loadDemoReceipts(context, memberId);
   await loadDemoDrawEntries(context, memberId);

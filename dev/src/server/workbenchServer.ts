@@ -41,6 +41,8 @@ async function createServingConfig(devServer: DevServer, port: number): Promise<
     strictPort: true,
     proxy: {
       '/api/': { target: devServer.apiUrl, rewrite: (path: string) => path.slice('/api'.length) },
+      '/office': devServer.apiUrl,
+      '/media/': devServer.apiUrl,
     },
   };
 

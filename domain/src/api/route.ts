@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
-/** Who may call a route. `guest` needs no credentials. */
-export type Access = 'guest' | 'member' | 'till';
+/** Who may call a route. `guest` needs no credentials, and an admin may call an editor's routes. */
+export type Access = 'guest' | 'member' | 'till' | 'editor' | 'admin';
 
 /** One declaration gives the server its validation and docs, and each client its types. */
 export interface Route {

@@ -9,6 +9,7 @@ import { listRoutes } from '../list';
 import { mediaRoutes } from '../media';
 import { memberRoutes } from '../members';
 import { offerRoutes } from '../offers';
+import { officeRouteGroups } from '../office';
 import { pointsRoutes } from '../points';
 import { privacyRoutes } from '../privacy';
 import { productRoutes } from '../products';
@@ -39,6 +40,7 @@ const routeGroups: Record<string, Route>[] = [
   rewardRoutes,
   storeRoutes,
   tillRoutes,
+  ...officeRouteGroups,
 ];
 
 export const routeTable: Route[] = routeGroups.flatMap(group => Object.values(group));

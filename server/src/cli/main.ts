@@ -4,10 +4,11 @@ import { OperatorError, runCommand } from '../platform/operatorError';
 import { loadEnvironment, parseDataSettings } from '../platform/settings';
 import type { AdminCommand, DatabaseContext } from './command';
 import { importCommand } from './importCommand';
+import { staffCommand } from './staffCommand';
 import { tillKeyCommand } from './tillKeyCommand';
 import { verifyDrawCommand } from './verifyDrawCommand';
 
-const commands: AdminCommand[] = [importCommand, tillKeyCommand, verifyDrawCommand];
+const commands: AdminCommand[] = [importCommand, staffCommand, tillKeyCommand, verifyDrawCommand];
 
 async function withDatabase(run: (context: DatabaseContext) => Promise<void>): Promise<void> {
   const settings = parseDataSettings(loadEnvironment());

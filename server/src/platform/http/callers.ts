@@ -1,5 +1,6 @@
 import type { Access } from '@punnet/domain/api';
 import type { Card } from '@punnet/domain/card';
+import type { StaffRole } from '@punnet/domain/office';
 import type { FastifyRequest } from 'fastify';
 
 export interface MemberCaller {
@@ -18,13 +19,21 @@ export interface TillCaller {
   storeId: string;
 }
 
+export interface StaffCaller {
+  email: string;
+  role: StaffRole;
+  sessionHash: Buffer;
+}
+
 export interface CallerByAccess {
   guest: null;
   member: MemberCaller;
   till: TillCaller;
+  editor: StaffCaller;
+  admin: StaffCaller;
 }
 
-/** Each function identifies the caller of a request, or throws a 401 HttpError. */
+/** Each function identifies the caller of a request, or throws a 401 or 403 HttpError. */
 export type Authenticators = {
   [Level in Exclude<Access, 'guest'>]: (request: FastifyRequest) => Promise<CallerByAccess[Level]>;
 };

@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { SERVER_TIME_HEADER } from '@punnet/domain/api';
+import { STAFF_SESSION_COOKIE } from '@punnet/domain/office';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -32,7 +33,12 @@ async function registerApiDocs(http: FastifyInstance): Promise<void> {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Punnet API', version: '1.0.0' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: {
+          bearer: { type: 'http', scheme: 'bearer' },
+          staffCookie: { type: 'apiKey', in: 'cookie', name: STAFF_SESSION_COOKIE },
+        },
+      },
     },
     transform: jsonSchemaTransform,
   });

@@ -1,4 +1,5 @@
 import {
+  type Access,
   errorResponseSchema,
   type ParsedRouteInput,
   type Route,
@@ -48,6 +49,14 @@ export interface Router {
   http: FastifyInstance;
 }
 
+const SECURITY_BY_ACCESS: Record<Access, FastifySchema['security']> = {
+  guest: [],
+  member: [{ bearer: [] }],
+  till: [{ bearer: [] }],
+  editor: [{ staffCookie: [] }],
+  admin: [{ staffCookie: [] }],
+};
+
 function createRouteSchema(route: Route): FastifySchema {
   const success = route.responseType
     ? { content: { [route.responseType]: { schema: route.response } } }
@@ -55,7 +64,7 @@ function createRouteSchema(route: Route): FastifySchema {
   return pickBy({
     summary: route.summary,
     tags: [route.access],
-    security: route.access === 'guest' ? [] : [{ bearer: [] }],
+    security: SECURITY_BY_ACCESS[route.access],
     params: route.params,
     querystring: route.query,
     headers: route.headers,

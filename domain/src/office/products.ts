@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { departmentSchema, productInputSchema, productSchema } from '../products';
+import { defineResourceRoutes } from './resource';
+
+const officeProductSchema = productSchema.omit({ image: true }).extend({
+  alternateCodes: z.array(z.string()),
+  tillLabels: z.array(z.string()),
+});
+export type OfficeProduct = z.infer<typeof officeProductSchema>;
+
+export const officeProductRoutes = defineResourceRoutes({
+  name: 'products',
+  access: 'editor',
+  record: officeProductSchema,
+  input: productInputSchema,
+  sortFields: ['name', 'code', 'department', 'priceCents'],
+  filter: z.object({
+    department: departmentSchema.optional(),
+    status: z.enum(['onSale', 'archived']).optional(),
+  }),
+});

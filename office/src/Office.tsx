@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Admin, type LayoutProps, Resource } from 'react-admin';
+
+import { createAuthProvider } from './api/authProvider';
+import { queryClient } from './api/client';
+import { dataProvider } from './api/dataProvider';
+import { Layout } from './layout/Layout';
+import { SignInPage } from './pages/signIn/SignInPage';
+import { sections } from './sections';
+import { createOfficeTheme } from './theme/theme';
+
+const resources = sections.flatMap(section => section.resources);
+const authProvider = createAuthProvider(resources);
+const lightTheme = createOfficeTheme('light');
+const darkTheme = createOfficeTheme('dark');
+
+function OfficeLayout({ children }: LayoutProps): ReactNode {
+  return <Layout sections={sections}>{children}</Layout>;
+}
+
+export function Office(): ReactNode {
+  return (
+    <Admin
+      authProvider={authProvider}
+      dataProvider={dataProvider}
+      queryClient={queryClient}
+      layout={OfficeLayout}
+      loginPage={SignInPage}
+      lightTheme={lightTheme}
+      darkTheme={darkTheme}
+      requireAuth
+      disableTelemetry
+    >
+      {resources.map(resource => (
+        <Resource key={resource.name} {...resource} options={{ label: resource.label }} />
+      ))}
+    </Admin>
+  );
+}

@@ -1,0 +1,23 @@
+import { MINUTE_MS } from '@punnet/domain/calendar';
+import { officeSessionRoutes, type StaffSession } from '@punnet/domain/office';
+import { queryOptions } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
+
+import { callRoute } from './client';
+
+export const sessionQuery = queryOptions({
+  queryKey: ['session'],
+  queryFn: () => callRoute(officeSessionRoutes.getSession),
+  staleTime: MINUTE_MS,
+});
+
+export const SessionContext = createContext<StaffSession | null>(null);
+
+/** The signed-in person, the chain's settings and today's date. */
+export function useSession(): StaffSession {
+  const session = useContext(SessionContext);
+  if (!session) {
+    throw new Error('useSession requires a SessionContext provider');
+  }
+  return session;
+}

@@ -1,0 +1,39 @@
+import cloneDeep from 'lodash/cloneDeep.js';
+import get from 'lodash/get.js';
+import isNil from 'lodash/isNil.js';
+import set from 'lodash/set.js';
+import type { FieldValues, Resolver } from 'react-hook-form';
+import type { z } from 'zod';
+
+/** react-admin holds an empty text input as null, where the schemas expect an empty string. */
+function fillEmptyText(schema: z.ZodType, values: FieldValues): FieldValues {
+  const filledValues = cloneDeep(values);
+  for (const issue of schema.safeParse(values).error?.issues ?? []) {
+    if (
+      issue.code === 'invalid_type' &&
+      issue.expected === 'string' &&
+      isNil(get(values, issue.path))
+    ) {
+      set(filledValues, issue.path, '');
+    }
+  }
+  return filledValues;
+}
+
+/** Validates a form with the API's own schema, and submits the parsed values. */
+export function createResolver(schema: z.ZodType<object>): Resolver {
+  return values => {
+    const result = schema.safeParse(fillEmptyText(schema, values), {
+      error: ({ input }) => (isNil(input) || input === '' ? 'Fill this in.' : undefined),
+    });
+    if (result.success) {
+      return { values: result.data, errors: {} };
+    }
+    const errors = {};
+    // In reverse, so that a field's first issue is the one that stays.
+    for (const { path, code, message } of result.error.issues.toReversed()) {
+      set(errors, path, { type: code, message });
+    }
+    return { values: {}, errors };
+  };
+}

@@ -1,0 +1,46 @@
+import cookie from '@fastify/cookie';
+import staticFiles from '@fastify/static';
+
+import { registerMediaStaffRoutes } from '../media/staffRoutes';
+import type { Feature } from '../platform/feature';
+import { resolveProjectPath } from '../platform/paths';
+import { registerSessionRoutes, sendStaffCodeJob } from '../staff/sessionRoutes';
+import { registerStaffAccountRoutes } from '../staff/staffRoutes';
+import { deleteExpiredStaffSessions } from '../staff/staffSessions';
+import { registerStoreStaffRoutes } from '../stores/staffRoutes';
+import { createOfficeRouter } from './officeRouter';
+import { programmeRegistrations } from './programmeRoutes';
+
+const registrations = [
+  registerMediaStaffRoutes,
+  registerStaffAccountRoutes,
+  registerStoreStaffRoutes,
+  ...programmeRegistrations,
+];
+
+export const officeFeature: Feature = {
+  registerRoutes(rootRouter, context) {
+    rootRouter.registerScope(router => {
+      void router.http.register(cookie);
+      void router.http.register(staticFiles, {
+        root: resolveProjectPath('office', 'dist'),
+        prefix: '/office',
+        redirect: true,
+        decorateReply: false,
+      });
+      router.http.addContentTypeParser(
+        'application/octet-stream',
+        { parseAs: 'buffer' },
+        (_request, body, done) => done(null, body),
+      );
+
+      registerSessionRoutes(router, context);
+      const office = createOfficeRouter(router, context);
+      for (const registerRoutes of registrations) {
+        registerRoutes(office);
+      }
+    });
+  },
+  jobs: [sendStaffCodeJob],
+  scheduledTasks: [{ name: 'delete-expired-staff-sessions', run: deleteExpiredStaffSessions }],
+};
