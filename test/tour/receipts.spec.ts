@@ -11,11 +11,11 @@ test('receipts and Use first', async ({ phone, inspectScreen }) => {
   await phone.tap('By department');
   await inspectScreen('receipts-departments');
 
-  await phone.fill('Search by product or store', 'caviar');
+  await phone.fill('Product or store', 'caviar');
   await expect(phone.getText('No receipt found')).toBeVisible();
   await inspectScreen('receipts-no-match');
 
-  await phone.fill('Search by product or store', 'prawns');
+  await phone.fill('Product or store', 'prawns');
   await phone.tap(/Tuesday 5 January/);
   await expect(phone.getButton('King prawns, Today')).toBeVisible();
   await inspectScreen('receipt');

@@ -1,5 +1,11 @@
 import type { Route, RouteInput, RouteResponse } from '@punnet/domain/api';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 
 import { useApiCache } from './apiQueries';
@@ -10,11 +16,13 @@ interface PagedRoute extends Route {
   response: z.ZodType<{ items: unknown[]; nextCursor?: string }>;
 }
 
-/** Only the first page is restored, so that a restart does not refetch all that was scrolled. */
+/** A refresh fetches every loaded page, so the later ones go when a list is closed or restored. */
+function keepFirstPage({ pages }: { pages: unknown[] }): InfiniteData<unknown> {
+  return { pages: pages.slice(0, 1), pageParams: [undefined] };
+}
+
 function createStoredPagesSchema(route: PagedRoute): z.ZodType {
-  return z
-    .object({ pages: z.tuple([route.response], z.unknown()) })
-    .transform(({ pages: [firstPage] }) => ({ pages: [firstPage], pageParams: [undefined] }));
+  return z.object({ pages: z.tuple([route.response], z.unknown()) }).transform(keepFirstPage);
 }
 
 function mergePages<Page extends { items: unknown[] }>({ pages }: { pages: Page[] }): Page {
@@ -28,8 +36,19 @@ export function usePagedQuery<R extends PagedRoute>(
   { isStored = true } = {},
 ): UseInfiniteQueryResult<RouteResponse<R>> {
   const { getQueryOptions } = useApiCache();
+  const queryClient = useQueryClient();
+  const queryKey = [...getQueryOptions(route, input).queryKey, 'pages'];
+
+  const dropLaterPages = useEffectEvent(() => {
+    const data = queryClient.getQueryData<InfiniteData<unknown>>(queryKey);
+    if (data && data.pages.length > 1) {
+      queryClient.setQueryData(queryKey, keepFirstPage(data));
+    }
+  });
+  useEffect(() => () => dropLaterPages(), []);
+
   return useInfiniteQuery({
-    queryKey: [...getQueryOptions(route, input).queryKey, 'pages'],
+    queryKey,
     queryFn: ({ pageParam: cursor }) =>
       getQueryOptions(route, { ...input, query: { ...input.query, cursor } }).queryFn(),
     initialPageParam: undefined as string | undefined,

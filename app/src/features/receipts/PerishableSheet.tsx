@@ -9,7 +9,7 @@ import { Thumbnail } from '../../components/Picture';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useChainToday } from '../../services/useServerTime';
-import { formatRelativeDay } from './receiptText';
+import { formatBestBy, formatRelativeDay } from './receiptText';
 import { useSetUsageState } from './useSetUsageState';
 
 interface PerishableSheetProps {
@@ -42,7 +42,7 @@ export function PerishableSheet({ perishable, onClose }: PerishableSheetProps): 
         <Column fill>
           <Text variant="label">
             {t('receipts.useFirst.bought', { day: formatRelativeDay(purchasedOn, today, t) })} ·{' '}
-            {t('receipts.bestBy', { day: formatRelativeDay(bestBy, today, t) })}
+            {formatBestBy(bestBy, today, t)}
           </Text>
           {product.freezerMonths !== null && (
             <Text variant="small" color="muted">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useChain } from '../../services/useChain';
 import { useChainToday } from '../../services/useServerTime';
-import { formatRelativeDay } from './receiptText';
+import { formatBestBy, formatRelativeDay } from './receiptText';
 import { usePerishables } from './usePerishables';
 import { usePurchases } from './usePurchases';
 
@@ -26,8 +26,7 @@ export function PurchaseNotice({ productId }: { productId: string }): ReactNode 
       day: formatRelativeDay(purchase.lastPurchasedOn, today, t),
       amount: formatMoney(purchase.lastAmountCents),
     }),
-    perishable?.state === 'unused' &&
-      t('receipts.bestBy', { day: formatRelativeDay(perishable.bestBy, today, t) }),
+    perishable?.state === 'unused' && formatBestBy(perishable.bestBy, today, t),
   ];
   return <Notice icon="receipt-outline" message={parts.filter(Boolean).join(' · ')} />;
 }

@@ -19,3 +19,11 @@ export function formatRelativeDay(date: string, today: string, t: TFunction): st
   }
   return formatDate(date, distanceDays <= MAX_YEARLESS_DISTANCE_DAYS ? 'dayMonth' : 'dayMonthYear');
 }
+
+/** For example "best used by tomorrow" or "best by about Saturday". */
+export function formatBestBy(bestBy: string, today: string, t: TFunction): string {
+  const day = formatRelativeDay(bestBy, today, t);
+  return countDaysBetween(today, bestBy) <= 1
+    ? t('receipts.bestBySoon', { day })
+    : t('receipts.bestBy', { day });
+}

@@ -4,12 +4,14 @@ import { receiptRoutes } from '@punnet/domain/receipts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 
 import { Drawing } from '../../components/Drawing';
 import { useToast } from '../../components/Toast';
 import { WideCard } from '../../components/WideCard';
 import { formatPointsEarned } from '../../features/points/pointsText';
 import { useIsOnline } from '../../libs/network';
+import { useTheme } from '../../libs/theme';
 import { useChangeEffect } from '../../libs/useChangeEffect';
 import { useApiQuery } from '../../services/apiQueries';
 import { useIsScreenActive } from '../../services/useActiveEffect';
@@ -18,6 +20,13 @@ import { useServerTime } from '../../services/useServerTime';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 const DISPLAY_DURATION_MS = 15 * MINUTE_MS;
+const TALL_WINDOW_MIN_HEIGHT = 760;
+
+function useIsBelowFold(): boolean {
+  const { isLargeText } = useTheme();
+  const { height } = useWindowDimensions();
+  return isLargeText || height < TALL_WINDOW_MIN_HEIGHT;
+}
 
 /** Watches for a receipt while the card is on screen, and shows it for a while. */
 export function NewReceiptCard(): ReactNode {
@@ -27,6 +36,7 @@ export function NewReceiptCard(): ReactNode {
   const toast = useToast();
   const now = useServerTime();
   const isActive = useIsScreenActive();
+  const isBelowFold = useIsBelowFold();
   const isOnline = useIsOnline();
   const refetchInterval = isActive && isOnline && POLL_INTERVAL_MS;
   const { data } = useApiQuery(receiptRoutes.getLatestReceipt, {}, { refetchInterval });
@@ -37,11 +47,15 @@ export function NewReceiptCard(): ReactNode {
     navigation.navigate('Receipt', { receiptId });
   }
 
-  // On a small phone the card is below the fold.
   useChangeEffect(receipt, () => {
-    if (isNew && isActive) {
+    if (!isNew || !isActive) {
+      return;
+    }
+    if (isBelowFold) {
       const action = { label: t('receipts.open'), onPress: () => openReceipt(receipt.id) };
       toast.show({ message: t('receipts.arrived'), action });
+    } else {
+      AccessibilityInfo.announceForAccessibility(t('receipts.arrived'));
     }
   });
 

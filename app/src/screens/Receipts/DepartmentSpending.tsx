@@ -76,6 +76,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },

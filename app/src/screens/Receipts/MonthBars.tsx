@@ -60,9 +60,9 @@ export function MonthBars({ months, selectedMonth, onSelect }: MonthBarsProps): 
 
 const useStyles = createStyles(({ colors }) => ({
   // Six 44-point targets need part of the panel's padding on a small phone.
-  chart: { flexDirection: 'row', marginHorizontal: -spacing.sm },
+  chart: { flexDirection: 'row', marginTop: spacing.sm, marginHorizontal: -spacing.sm },
   month: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xs },
-  bar: { width: '68%', borderRadius: spacing.sm, overflow: 'hidden' },
+  bar: { width: '68%', borderRadius: spacing.xs, overflow: 'hidden' },
   unselected: { opacity: 0.4 },
   saved: { backgroundColor: colors.good },
   spent: { minHeight: 2, backgroundColor: colors.brand },

@@ -5,7 +5,7 @@ export const receipts = {
   joinMessage: 'Join for free to keep every receipt here, with what to eat first and how.',
   emptyTitle: 'Scan your card at checkout',
   emptyMessage: 'Your receipt arrives here seconds later, with a tip for what you bought.',
-  searchLabel: 'Search by product or store',
+  searchLabel: 'Product or store',
   noMatchTitle: 'No receipt found',
   noMatchMessage: 'Try one word, such as a product or a town.',
   shortcutIdle: 'With tips',
@@ -29,6 +29,7 @@ export const receipts = {
   days: { yesterday: 'yesterday', today: 'today', tomorrow: 'tomorrow' },
   bought: 'Bought {{day}} for {{amount}}',
   bestBy: 'best by about {{day}}',
+  bestBySoon: 'best used by {{day}}',
   spending: {
     spentIn: 'Spent in {{month}}',
     saved: 'Saved',
@@ -39,7 +40,7 @@ export const receipts = {
   },
   useFirst: {
     title: 'Use first',
-    estimate: 'Our estimate from the day you shopped. The date on the pack wins.',
+    estimate: 'These are estimates. The date on the pack wins.',
     daysLeft_zero: 'Today',
     daysLeft_one: 'Tomorrow',
     daysLeft_other: '{{count}} days',
