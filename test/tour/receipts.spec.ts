@@ -21,6 +21,7 @@ test('receipts and Use first', async ({ phone, inspectScreen }) => {
   await inspectScreen('receipt');
 
   await phone.tap('King prawns, Today');
+  await expect(phone.page.getByRole('dialog')).toBeVisible();
   await inspectScreen('use-first-sheet');
 
   await phone.tap('Mark as frozen');

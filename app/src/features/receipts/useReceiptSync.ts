@@ -47,7 +47,10 @@ function useRefreshAfterSale(): void {
   const { data: latest } = useApiQuery(receiptRoutes.getLatestReceipt, {});
 
   // The card refreshes each minute on every screen, so it may be the first sign of a sale.
-  useChangeEffect(card?.points, () => void invalidate(receiptRoutes.getLatestReceipt));
+  useChangeEffect(
+    card?.points,
+    () => void invalidate(receiptRoutes.getLatestReceipt, rewardRoutes.listRewards),
+  );
   useChangeEffect(latest, () => {
     refreshPoints();
     void invalidate(...ROUTES_CHANGED_BY_SALE);
