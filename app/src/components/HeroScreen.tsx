@@ -1,7 +1,7 @@
-import { type ColorName, radii, spacing } from '@punnet/brand/tokens';
+import { type ColorName, radii, sizes, spacing } from '@punnet/brand/tokens';
 import type { ImageSet } from '@punnet/domain/media';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { ScreenFrame } from './Screen';
 import { Column } from './Stack';
 
 const HERO_HEIGHT = 250;
+const BACKDROP_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 interface HeroScreenProps {
   tint: ColorName;
@@ -34,6 +35,8 @@ export function HeroScreen({ tint, hero, action, footer, children }: HeroScreenP
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const sheetTop = useRef(HERO_HEIGHT);
+  const [isSheetUnderButtons, setIsSheetUnderButtons] = useState(false);
   const tintStyle = { backgroundColor: colors[tint] };
 
   return (
@@ -41,6 +44,7 @@ export function HeroScreen({ tint, hero, action, footer, children }: HeroScreenP
       <View style={[tintStyle, { height: insets.top }]} />
       <OfflineBanner />
       <Column fill>
+        {isSheetUnderButtons && <View style={[styles.buttonBackdrop, tintStyle]} />}
         <View style={styles.backButton}>
           <IconButton
             label={t('common.back')}
@@ -52,10 +56,21 @@ export function HeroScreen({ tint, hero, action, footer, children }: HeroScreenP
         <View style={styles.action}>{action}</View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) =>
+            setIsSheetUnderButtons(nativeEvent.contentOffset.y > sheetTop.current - BACKDROP_HEIGHT)
+          }
           contentContainerStyle={[styles.content, tintStyle]}
         >
           {hero}
-          <View style={styles.sheet}>{children}</View>
+          <View
+            style={styles.sheet}
+            onLayout={({ nativeEvent }) => {
+              sheetTop.current = nativeEvent.layout.y;
+            }}
+          >
+            {children}
+          </View>
         </ScrollView>
       </Column>
       {footer}
@@ -99,6 +114,7 @@ export function HeroDrawing({ source, height = HERO_HEIGHT }: HeroDrawingProps):
 
 const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1 },
+  buttonBackdrop: { position: 'absolute', zIndex: 1, width: '100%', height: BACKDROP_HEIGHT },
   backButton: { position: 'absolute', zIndex: 1, top: spacing.sm, left: spacing.md },
   action: { position: 'absolute', zIndex: 1, top: spacing.sm, right: spacing.md },
   sheet: {
