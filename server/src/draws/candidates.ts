@@ -9,6 +9,7 @@ interface CandidateRow extends Candidate {
   ticketCode: string;
   rank: number;
   memberId: string | null;
+  rewardId: string | null;
 }
 
 type CandidateQuery = SelectQueryBuilder<
@@ -35,6 +36,7 @@ export function selectCandidates(db: Database): CandidateQuery {
       'drawCandidate.rank',
       'drawCandidate.status',
       'drawCandidate.claimBy',
+      'drawCandidate.rewardId',
       'drawEntry.memberId',
       sql<boolean>`(card.status = 'active' and member.deletion_requested_at is null) is true`.as(
         'isEligible',

@@ -43,6 +43,11 @@ async function advanceDays(dayCount) {
   await server.scheduler.runDueTasks();
 }
 
+async function blockCard({ cardId }) {
+  await db.updateTable('card').set({ status: 'blocked' }).where('id', '=', cardId).execute();
+  await server.scheduler.runDueTasks();
+}
+
 function fetchOutcomes(members) {
   return Promise.all(
     members.map(
@@ -190,15 +195,32 @@ describe('a prize', () => {
 
   it('passes on when its winner is blocked', async () => {
     const entrants = await drawEntrants(3);
-    await db
-      .updateTable('card')
-      .set({ status: 'blocked' })
-      .where('id', '=', entrants[0].cardId)
-      .execute();
 
-    await server.scheduler.runDueTasks();
+    await blockCard(entrants[0]);
 
     expect(await fetchOutcomes(entrants)).toEqual(['forfeited', 'offered', 'offered']);
+  });
+
+  it('is withdrawn and passes on when its winner is blocked before collecting', async () => {
+    const entrants = await drawEntrants(3);
+    await postClaim(entrants[0]);
+
+    await blockCard(entrants[0]);
+
+    expect(await fetchOutcomes(entrants)).toEqual(['forfeited', 'offered', 'offered']);
+    expect(
+      await db.selectFrom('reward').select('id').where('source', '=', 'draw').execute(),
+    ).toEqual([]);
+  });
+
+  it('stays collected when its winner is blocked later', async () => {
+    const entrants = await drawEntrants(3);
+    await postClaim(entrants[0]);
+    await db.updateTable('reward').set({ usedAt: server.clock.now() }).execute();
+
+    await blockCard(entrants[0]);
+
+    expect(await fetchOutcomes(entrants)).toEqual(['collected', 'offered', 'lost']);
   });
 
   it('passes over a winner and a reserve who have deleted their accounts', async () => {

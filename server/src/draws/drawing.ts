@@ -39,6 +39,7 @@ async function runDraw(
     .set({ participantId: null })
     .where('drawId', '=', drawId)
     .where('memberId', 'is', null)
+    .where('participantId', 'is not', null)
     .execute();
 }
 

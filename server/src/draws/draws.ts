@@ -17,9 +17,10 @@ export async function listDraws(db: Database, drawIds: string[], now: Date): Pro
   const rows = await db
     .selectFrom('draw')
     .selectAll()
-    .select(({ selectFrom }) => [
+    .select(builder => [
       'houseBasket as basket',
-      selectFrom('drawEntryCounter')
+      builder
+        .selectFrom('drawEntryCounter')
         .select(({ fn }) => fn.sum<number>('entryCount').as('total'))
         .whereRef('drawId', '=', 'draw.id')
         .as('entryCount'),

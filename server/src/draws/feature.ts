@@ -7,7 +7,7 @@ import { freezeOpenedDraws } from './drawWrites';
 import { listEntries } from './entries';
 import { registerEntryRoutes } from './entryRoutes';
 import { prizeLapsedMailJob, prizeOfferedMailJob } from './prizeMail';
-import { reallocateUnclaimedPrizes } from './prizes';
+import { reallocateUnclaimedPrizes, reallocateUncollectablePrizes } from './prizes';
 import { createRecordStream } from './record';
 import { queueResultMailJob, resultMailJob } from './resultMail';
 
@@ -30,6 +30,7 @@ export const drawsFeature: Feature = {
     { name: 'freeze-opened-draws', run: ({ db, clock }) => freezeOpenedDraws(db, clock.now()) },
     { name: 'run-due-draws', run: runDueDraws },
     { name: 'reallocate-unclaimed-prizes', run: reallocateUnclaimedPrizes },
+    { name: 'reallocate-uncollectable-prizes', run: reallocateUncollectablePrizes },
   ],
   async exportMemberData({ db }, memberId) {
     return { drawEntries: await listEntries(db, memberId) };

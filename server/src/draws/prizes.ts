@@ -6,6 +6,7 @@ import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { HttpError } from '../platform/http/httpError';
 import { grantReward } from '../rewards/rewards';
+import { withdrawReward } from '../rewards/withdrawReward';
 import { getStore } from '../stores/stores';
 import { listDrawIdsWithOffers, selectCandidates } from './candidates';
 import { lockDraw } from './drawWrites';
@@ -39,6 +40,33 @@ export async function reallocateUnclaimedPrizes(context: ServerContext): Promise
   for (const drawId of await listDrawIdsWithOffers(context.db)) {
     await context.db.transaction().execute(async transaction => {
       await allocatePrizes(context, transaction, await lockDraw(transaction, drawId));
+    });
+  }
+}
+
+/** Passes on each claimed prize that still awaits collection by a deleted or blocked winner. */
+export async function reallocateUncollectablePrizes(context: ServerContext): Promise<void> {
+  const claims = await selectCandidates(context.db)
+    .innerJoin('reward', 'reward.id', 'candidate.rewardId')
+    .clearSelect()
+    .select(['candidate.id', 'candidate.drawId', 'reward.id as rewardId'])
+    .where('isEligible', '=', false)
+    .where('reward.usedAt', 'is', null)
+    .where('reward.expiresOn', '>=', getChainDate(context))
+    .execute();
+
+  for (const { id, drawId, rewardId } of claims) {
+    await context.db.transaction().execute(async transaction => {
+      const draw = await lockDraw(transaction, drawId);
+      if (await withdrawReward(transaction, rewardId)) {
+        // Undoes the claim. The allocation then forfeits the offer like any other.
+        await transaction
+          .updateTable('drawCandidate')
+          .set({ status: 'offered', claimedAt: null, storeId: null })
+          .where('id', '=', id)
+          .execute();
+        await allocatePrizes(context, transaction, draw);
+      }
     });
   }
 }
