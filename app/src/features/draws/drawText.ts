@@ -3,7 +3,6 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { useChain } from '../../services/useChain';
-import { useServerTime } from '../../services/useServerTime';
 import type { DrawWithEntry } from './useDraws';
 
 /** For example "3d 04h", or "4h 09m" on the last day. */
@@ -17,13 +16,11 @@ export function formatTimeUntil(timestamp: string, now: number, t: TFunction): s
     : t('draws.hoursAndMinutes', { hours, minutes: String(minutes).padStart(2, '0') });
 }
 
-/** For example "Entered · 3d 04h left". */
+/** For example "Entered · Closes 10 January". */
 export function useDrawStatusText({ draw, entry }: DrawWithEntry): string {
   const { t } = useTranslation();
   const { formatInstant } = useChain();
-  const now = useServerTime();
   const statusText = t(`draws.status.${draw.status}`, {
-    timeLeft: formatTimeUntil(draw.closesAt, now, t),
     date: formatInstant(draw.status === 'upcoming' ? draw.opensAt : draw.closesAt, 'dayMonth'),
   });
   return entry ? `${t(`draws.outcomes.${entry.outcome}`)} · ${statusText}` : statusText;

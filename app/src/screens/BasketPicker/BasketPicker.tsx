@@ -15,6 +15,7 @@ import { BasketTile } from './BasketTile';
 import { BasketTray } from './BasketTray';
 import { SuggestionDeck } from './SuggestionDeck';
 import { type Basket, type BasketOptions, useBasket } from './useBasket';
+import { useIsCompact } from './useIsCompact';
 
 export function BasketPicker({
   onSaved,
@@ -23,10 +24,15 @@ export function BasketPicker({
   const { t } = useTranslation();
   const { draw, entry, limits } = options;
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
   const basketQuery = useBasket(options);
   const enterDraw = useEnterDraw(draw.id);
   const saveBasket = useSaveBasket(draw.id);
   const submission = entry ? saveBasket : enterDraw;
+  const submitAction = entry ? 'save' : 'enter';
+  const submitLabel = isCompact
+    ? t(`draws.picker.${submitAction}Short`)
+    : t(`draws.picker.${submitAction}`);
   const [tab, setTab] = useState<'forYou' | 'browseAll'>('forYou');
   const tabOptions = [
     { value: 'forYou', label: t('draws.picker.forYou') },
@@ -60,16 +66,20 @@ export function BasketPicker({
               />
             )}
           </Column>
-          <BasketTray basket={basket}>
-            <Button
-              variant="brand"
-              label={entry ? t('draws.picker.save') : t('draws.picker.enter')}
-              isDisabled={!canSubmit(basket)}
-              isBusy={submission.isPending}
-              onPress={() => submitBasket(basket)}
-            />
-            {(!entry || !isOnline) && <EntryNote draw={draw} />}
-          </BasketTray>
+          <BasketTray
+            basket={basket}
+            note={(!entry || !isOnline) && <EntryNote draw={draw} />}
+            submitButton={
+              <Button
+                variant="brand"
+                label={submitLabel}
+                isCompact={isCompact}
+                isDisabled={!canSubmit(basket)}
+                isBusy={submission.isPending}
+                onPress={() => submitBasket(basket)}
+              />
+            }
+          />
         </>
       )}
     </QueryView>

@@ -16,6 +16,7 @@ import { Crate } from '../../features/draws/Crate';
 import { createStyles, useTheme } from '../../libs/theme';
 import { useChain } from '../../services/useChain';
 import type { Basket } from './useBasket';
+import { useIsCompact } from './useIsCompact';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const THUMBNAIL_WIDTH = 40;
@@ -48,57 +49,72 @@ function BasketSlots({ basket }: { basket: Basket }): ReactNode {
   );
 }
 
-/** The picks so far, above `children`. With the keyboard up, only the totals stay. */
-export function BasketTray({
-  basket,
-  children,
-}: {
-  basket: Basket;
-  children: ReactNode;
-}): ReactNode {
+function BasketTotals({ basket: { products, limits } }: { basket: Basket }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useChain();
-  const { isLargeText } = useTheme();
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const { products, limits } = basket;
+  const value = formatMoney(getBasketValueCents(products));
   const valueLimit = formatMoney(limits.valueLimitCents);
   const exceededLimit = findExceededLimit(products, limits);
 
   return (
+    <Column fill accessible aria-live="polite">
+      <Text variant="label">
+        {t('draws.picker.pickedCount', {
+          pickedCount: products.length,
+          slotCount: limits.slotCount,
+        })}
+      </Text>
+      <Text variant="small" color="muted">
+        {t('draws.picker.value', { value, valueLimit })}
+      </Text>
+      <FieldError
+        message={exceededLimit && t(`draws.picker.limits.${exceededLimit}`, { valueLimit })}
+      />
+    </Column>
+  );
+}
+
+interface BasketTrayProps {
+  basket: Basket;
+  submitButton: ReactNode;
+  note: ReactNode;
+}
+
+export function BasketTray({ basket, submitButton, note }: BasketTrayProps): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useTheme();
+  const isCompact = useIsCompact();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const undoButton = (
+    <IconButton
+      label={t('draws.picker.undo')}
+      icon="arrow-undo-outline"
+      fill="panel"
+      isDisabled={!basket.canUndo}
+      onPress={basket.undoChange}
+    />
+  );
+
+  if (isKeyboardVisible) {
+    return (
+      <Footer>
+        <BasketTotals basket={basket} />
+      </Footer>
+    );
+  }
+  return (
     <Footer>
       <Row gap="md">
-        {!isLargeText && <Crate products={products} width={60} />}
-        <Column fill accessible aria-live="polite">
-          <Text variant="label">
-            {t('draws.picker.pickedCount', {
-              pickedCount: products.length,
-              slotCount: limits.slotCount,
-            })}
-          </Text>
-          <Text variant="small" color="muted">
-            {t('draws.picker.value', {
-              value: formatMoney(getBasketValueCents(products)),
-              valueLimit,
-            })}
-          </Text>
-        </Column>
-        <IconButton
-          label={t('draws.picker.undo')}
-          icon="arrow-undo-outline"
-          fill="panel"
-          isDisabled={!basket.canUndo}
-          onPress={basket.undoChange}
-        />
+        {!isLargeText && <Crate products={basket.products} width={60} />}
+        <BasketTotals basket={basket} />
+        {undoButton}
       </Row>
-      {!isKeyboardVisible && (
-        <>
-          <BasketSlots basket={basket} />
-          <FieldError
-            message={exceededLimit && t(`draws.picker.limits.${exceededLimit}`, { valueLimit })}
-          />
-          {children}
-        </>
-      )}
+      <Row gap="sm">
+        <BasketSlots basket={basket} />
+        {isCompact && submitButton}
+      </Row>
+      {!isCompact && submitButton}
+      {note}
     </Footer>
   );
 }

@@ -10,18 +10,20 @@ import { Text } from '../../components/Text';
 import { Crate } from '../../features/draws/Crate';
 import { useChain } from '../../services/useChain';
 import type { Basket } from './useBasket';
+import { useIsCompact } from './useIsCompact';
 
 /** Shown under the last card: the basket is full, or no suggestion is left. */
 export function DeckEnd({ basket, onBrowse }: { basket: Basket; onBrowse: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useChain();
+  const isCompact = useIsCompact();
   const { products, limits } = basket;
   const remainingCents = limits.valueLimitCents - getBasketValueCents(products);
   const isFull = products.length >= limits.slotCount || remainingCents <= 0;
 
   return (
     <Panel tint="peach" style={styles.panel}>
-      <Crate products={products} width={isFull ? 240 : 180} />
+      <Crate products={products} width={isFull && !isCompact ? 260 : 132} />
       <Text role="heading" variant="title" align="center">
         {isFull ? t('draws.picker.fullTitle') : t('draws.picker.emptyDeckTitle')}
       </Text>

@@ -10,10 +10,10 @@ import { Panel } from '../../components/Panel';
 import { Picture } from '../../components/Picture';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { ButtonPair } from '../../features/draws/ButtonPair';
 import { createStyles } from '../../libs/theme';
 import { useChain } from '../../services/useChain';
 import type { Choice } from './SwipeCard';
+import { useIsCompact } from './useIsCompact';
 
 interface SuggestionCardProps extends Suggestion {
   isActive: boolean;
@@ -29,6 +29,8 @@ export function SuggestionCard({
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatMoney } = useChain();
+  const isCompact = useIsCompact();
+  const buttonProps = { isCompact, isDisabled: !isActive, style: styles.button };
   const reasonText =
     reason.kind === 'purchased'
       ? t('draws.picker.reasons.purchased', { count: reason.purchaseCount })
@@ -36,7 +38,7 @@ export function SuggestionCard({
 
   return (
     <Panel tint={product.department} style={styles.card}>
-      <Row>
+      <Row style={styles.reason}>
         <Chip tone="page" label={reasonText} />
       </Row>
       <View style={styles.pictureFrame}>
@@ -54,32 +56,35 @@ export function SuggestionCard({
             {formatMoney(product.portionValueCents)}
           </Text>
         </Row>
-        <Text color="muted">
+        <Text variant={isCompact ? 'small' : 'body'} color="muted">
           {[product.origin, product.portionLabel].filter(Boolean).join(' · ')}
         </Text>
       </Column>
-      <ButtonPair>
+      <Row gap="sm">
         <Button
+          {...buttonProps}
           variant="outline"
           icon="close"
           label={t('draws.picker.skip')}
-          isDisabled={!isActive}
           onPress={() => onChoose('skip')}
         />
         <Button
+          {...buttonProps}
           icon="heart"
           label={t('draws.picker.add')}
-          isDisabled={!isActive}
           onPress={() => onChoose('add')}
         />
-      </ButtonPair>
+      </Row>
     </Panel>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   // The border separates stacked cards of the same tint.
   card: { flexGrow: 1, borderRadius: radii.sheet, borderWidth: 1, borderColor: colors.page },
-  pictureFrame: { flexGrow: 1, minHeight: 96 },
+  // Overlaps the empty margin above a cut-out.
+  reason: { zIndex: 1, marginBottom: isLargeText ? -spacing.sm : -spacing.xl },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+  pictureFrame: { flexGrow: 1, minHeight: 72 },
   picture: { flex: 1 },
 }));

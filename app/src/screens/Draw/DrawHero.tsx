@@ -1,7 +1,7 @@
 import ConfettiDrawing from '@punnet/brand/drawings/confetti.svg';
 import { radii, spacing } from '@punnet/brand/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Drawing } from '../../components/Drawing';
 import { HeroPicture } from '../../components/HeroScreen';
@@ -24,8 +24,8 @@ export function DrawHero({ draw, entry }: DrawWithEntry): ReactNode {
         <HeroPicture image={draw.image} tint="peach" />
       )}
       {entry?.outcome === 'offered' && (
-        <View style={StyleSheet.absoluteFill}>
-          <Drawing source={ConfettiDrawing} width="100%" />
+        <View style={styles.confetti}>
+          <Drawing source={ConfettiDrawing} width={96} />
         </View>
       )}
     </View>
@@ -34,6 +34,7 @@ export function DrawHero({ draw, entry }: DrawWithEntry): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   crateFrame: { alignItems: 'center', paddingTop: spacing.xxl, paddingBottom: spacing.gutter },
+  confetti: { position: 'absolute', left: spacing.md, bottom: spacing.md },
   halo: {
     position: 'absolute',
     top: spacing.sm,

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/Toast';
-import { ButtonPair } from '../../features/draws/ButtonPair';
 import { useEnterDraw } from '../../features/draws/entryMutations';
 import { EntryNote } from '../../features/draws/EntryNote';
 import type { DrawWithEntry } from '../../features/draws/useDraws';
 import { useIsOnline } from '../../libs/network';
 import { useMember } from '../../services/useMember';
+import { ButtonPair } from './ButtonPair';
 
 function EnterButton({ draw, entry }: DrawWithEntry): ReactNode {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ export const draws = {
   hoursAndMinutes: '{{hours}}h {{minutes}}m',
   status: {
     upcoming: 'Opens {{date}}',
-    open: '{{timeLeft}} left',
+    open: 'Closes {{date}}',
     closed: 'Being drawn',
     drawn: 'Closed {{date}}',
   },
@@ -37,9 +37,9 @@ export const draws = {
   },
   headline: {
     contestMessage_one:
-      'Pick up to {{slotCount}} products worth {{valueLimit}} in all. One member takes home the basket they filled.',
+      'Pick {{slotCount}} products worth up to {{valueLimit}}. The winner takes home the basket they filled.',
     contestMessage_other:
-      'Pick up to {{slotCount}} products worth {{valueLimit}} in all. {{count}} members take home the basket they filled.',
+      'Pick {{slotCount}} products worth up to {{valueLimit}}. The {{count}} winners take home the basket they filled.',
     basketEnteredTitle: 'Your basket is in the draw',
     basketEnteredMessage_one:
       'One member takes home the basket they filled. You can change yours until {{date}}.',
@@ -130,7 +130,9 @@ export const draws = {
     browseProducts: 'Browse all products',
     restoreSkipped: 'See skipped ones again',
     enter: 'Enter with this basket',
+    enterShort: 'Enter',
     save: 'Save this basket',
+    saveShort: 'Save',
     notOpenTitle: 'This basket can’t be filled now',
     notOpenMessage: 'Baskets can only be filled while their contest is open.',
     showDraws: 'See all draws',
