@@ -15,7 +15,7 @@ export const profile = {
   notifyOffersDetail: 'Your store’s new prices, each Monday',
   notifyOffersWithoutConsent: 'For the e-mail, turn on news and offers too',
   notifyDraws: 'Draws and contests',
-  notifyDrawsDetail: 'News of the draws you enter',
+  notifyDrawsDetail: 'The results of the draws you enter',
   notifyRewards: 'Vouchers and gifts',
   notifyRewardsDetail: 'When a reward is waiting for you',
   marketingConsent: 'News and offers by e-mail',
