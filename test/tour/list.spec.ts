@@ -4,7 +4,14 @@ import { addListItems, swipeListRow } from '../support/shoppingList';
 import { expect, test } from '../support/tour';
 
 test("a member's list", async ({ phone, inspectScreen }) => {
-  await phone.launch('list');
+  await phone.launch('offers');
+  await phone.tap('Add Scallops to your list');
+  await expect(phone.getText('Scallops added to your list')).toBeVisible();
+  await inspectScreen('list-added-from-offers');
+
+  await phone.tap('Remove Scallops from your list');
+  await expect(phone.getText('Scallops removed')).toBeVisible();
+  await phone.openLink('list');
   await phone.fill('Add an item', '450 g po');
   await expect(phone.getButton('Add Potatoes to your list')).toBeVisible();
   await inspectScreen('list-suggestions');

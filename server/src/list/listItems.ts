@@ -42,7 +42,7 @@ async function listItemsForSync(
 ): Promise<ServerListItem[]> {
   const memberItems = db.selectFrom('listItem').selectAll().where('memberId', '=', memberId);
   const rows = await memberItems
-    .where(({ not, ref }) => not(ref('deleted')))
+    .where(builder => builder.not(builder.ref('deleted')))
     .union(memberItems.where('id', '=', sql<string>`any(${sentIds})`))
     .execute();
   return rows.map(convertRow);
@@ -61,15 +61,15 @@ async function upsertItems(db: Database, memberId: string, items: ServerListItem
       })),
     )
     .onConflict(conflict =>
-      conflict.columns(['memberId', 'id']).doUpdateSet(({ ref }) => ({
-        text: ref('excluded.text'),
-        qty: ref('excluded.qty'),
-        checked: ref('excluded.checked'),
-        productId: ref('excluded.productId'),
-        recipeId: ref('excluded.recipeId'),
-        deleted: ref('excluded.deleted'),
-        updatedAt: ref('excluded.updatedAt'),
-        skewedUpdatedAt: ref('excluded.skewedUpdatedAt'),
+      conflict.columns(['memberId', 'id']).doUpdateSet(builder => ({
+        text: builder.ref('excluded.text'),
+        qty: builder.ref('excluded.qty'),
+        checked: builder.ref('excluded.checked'),
+        productId: builder.ref('excluded.productId'),
+        recipeId: builder.ref('excluded.recipeId'),
+        deleted: builder.ref('excluded.deleted'),
+        updatedAt: builder.ref('excluded.updatedAt'),
+        skewedUpdatedAt: builder.ref('excluded.skewedUpdatedAt'),
       })),
     )
     .execute();

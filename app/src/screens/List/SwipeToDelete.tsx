@@ -11,7 +11,7 @@ interface SwipeToDeleteProps {
   lineId: string;
   label: string;
   onDelete: () => void;
-  /** The controls of an open row are disabled, so that ending a swipe presses none of them. */
+  /** An open row disables its controls, so that the touch that opens or closes it presses none. */
   children: (isOpen: boolean) => ReactNode;
 }
 
@@ -40,7 +40,7 @@ export function SwipeToDelete({
       ref={swipeableRef}
       overshootRight={false}
       onSwipeableWillOpen={() => setOpenLineId(lineId)}
-      onSwipeableWillClose={() => setOpenLineId(undefined)}
+      onSwipeableClose={() => setOpenLineId(undefined)}
       childrenContainerStyle={styles.content}
       renderRightActions={() => (
         <Touchable
