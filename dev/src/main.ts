@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { runCommand } from '@punnet/server/platform/operatorError';
 import closeWithGrace from 'close-with-grace';
 
+import { buildServedPages } from './server/buildPages';
 import { openDemoDatabase, resetDemoDatabase } from './server/demoDatabase';
 import { startDevServer } from './server/devServer';
 import { loadDevSettings } from './server/devSettings';
@@ -18,6 +19,8 @@ await runCommand(async () => {
   }
 
   const db = await openDemoDatabase(settings.databaseUrl);
+  console.log('Building the back office and the game…');
+  await buildServedPages();
   console.log('Loading the demo content…');
   const devServer = await startDevServer({ settings, db, shouldLoadDemo: true });
   devServer.scheduler.start();
@@ -29,6 +32,7 @@ await runCommand(async () => {
   console.log(`
   Workbench   ${workbench.url}/
   App alone   ${workbench.url}/app/
+  Back office ${devServer.apiUrl}/office/
   API docs    ${devServer.apiUrl}/docs
 `);
 

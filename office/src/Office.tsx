@@ -5,6 +5,7 @@ import { createAuthProvider } from './api/authProvider';
 import { queryClient } from './api/client';
 import { dataProvider } from './api/dataProvider';
 import { Layout } from './layout/Layout';
+import { OverviewPage } from './pages/overview/OverviewPage';
 import { SignInPage } from './pages/signIn/SignInPage';
 import { sections } from './sections';
 import { createOfficeTheme } from './theme/theme';
@@ -24,6 +25,7 @@ export function Office(): ReactNode {
       authProvider={authProvider}
       dataProvider={dataProvider}
       queryClient={queryClient}
+      dashboard={OverviewPage}
       layout={OfficeLayout}
       loginPage={SignInPage}
       lightTheme={lightTheme}

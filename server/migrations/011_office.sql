@@ -33,4 +33,9 @@ create table staff_change_member (
 create index on staff_change_member (member_id);
 
 -- The last characters of the key, by which staff tell a store's keys apart.
-alter table till_key add key_suffix text not null default '';
+alter table till_key add key_suffix text not null;
+
+-- For the front page's figures and the latest receipts of tips coverage.
+create index on member (created_at);
+create index on receipt (purchased_at);
+create index on reward (used_at) where used_at is not null;

@@ -1,12 +1,14 @@
-import { existsSync } from 'node:fs';
+import { exec } from 'node:child_process';
+import { promisify } from 'node:util';
 
 import { resolveProjectPath } from '@punnet/server/platform/paths';
-import { build } from 'vite';
 
-/** Builds the pages that the server serves from their workspaces' dist directories. */
+/**
+ * Builds the pages that the server serves from their workspaces' dist directories. It runs in a
+ * child process, since Vite's `build()` would set NODE_ENV for the workbench too.
+ */
 export async function buildServedPages(): Promise<void> {
-  const configFiles = ['game', 'office'].map(name => resolveProjectPath(name, 'vite.config.ts'));
-  await Promise.all(
-    configFiles.filter(existsSync).map(configFile => build({ configFile, logLevel: 'error' })),
-  );
+  await promisify(exec)('npm run build -w game -w office --if-present', {
+    cwd: resolveProjectPath(),
+  });
 }

@@ -1,4 +1,5 @@
 import { OperatorError } from '@punnet/server/platform/operatorError';
+import type { FastifyInstance } from 'fastify';
 import {
   type Connect,
   createServer,
@@ -18,12 +19,14 @@ export interface WorkbenchServer {
   close: () => Promise<void>;
 }
 
-async function createServingConfig(devServer: DevServer, port: number): Promise<InlineConfig> {
-  const controlServer = await createControlServer(devServer);
-
+function createServingConfig(
+  apiUrl: string,
+  port: number,
+  controlServer?: FastifyInstance,
+): InlineConfig {
   function addMiddleware({ middlewares }: { middlewares: Connect.Server }): void {
     middlewares.use((request, response, next) => {
-      if (request.url?.startsWith('/control/')) {
+      if (controlServer && request.url?.startsWith('/control/')) {
         controlServer.routing(request, response);
         return;
       }
@@ -40,9 +43,9 @@ async function createServingConfig(devServer: DevServer, port: number): Promise<
     port,
     strictPort: true,
     proxy: {
-      '/api/': { target: devServer.apiUrl, rewrite: (path: string) => path.slice('/api'.length) },
-      '/office': devServer.apiUrl,
-      '/media/': devServer.apiUrl,
+      '/api/': { target: apiUrl, rewrite: (path: string) => path.slice('/api'.length) },
+      '/office': apiUrl,
+      '/media/': apiUrl,
     },
   };
 
@@ -61,7 +64,8 @@ function describeServer(vite: Pick<PreviewServer, 'resolvedUrls' | 'close'>): Wo
 
 /** Serves the sources, with hot reloading. */
 export async function serveWorkbench(devServer: DevServer, port: number): Promise<WorkbenchServer> {
-  const vite = await createServer(await createServingConfig(devServer, port));
+  const controlServer = await createControlServer(devServer);
+  const vite = await createServer(createServingConfig(devServer.apiUrl, port, controlServer));
   try {
     return describeServer(await vite.listen());
   } catch (error) {
@@ -74,5 +78,11 @@ export async function serveWorkbench(devServer: DevServer, port: number): Promis
 
 /** Serves the last release build on a free port. */
 export async function serveBuiltWorkbench(devServer: DevServer): Promise<WorkbenchServer> {
-  return describeServer(await preview(await createServingConfig(devServer, 0)));
+  const controlServer = await createControlServer(devServer);
+  return describeServer(await preview(createServingConfig(devServer.apiUrl, 0, controlServer)));
+}
+
+/** Serves that build's app in front of a production server, which has no clock or inbox to control. */
+export async function serveBuiltApp(apiUrl: string): Promise<WorkbenchServer> {
+  return describeServer(await preview(createServingConfig(apiUrl, 0)));
 }

@@ -1,9 +1,10 @@
 import { authRoutes, SIGN_IN_CODE_LENGTH } from '@punnet/domain/auth';
+import { officeSessionRoutes } from '@punnet/domain/office';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { controlRoutes } from '../controlRoutes';
-import { DEMO_MEMBER_EMAIL } from '../demo/demoIds';
+import { DEMO_ADMIN_EMAIL, DEMO_MEMBER_EMAIL } from '../demo/demoIds';
 import { createSessionEntry } from '../phone/browserStorage';
 import { controlClient, guestClient } from './clients';
 import { Panel } from './Panel';
@@ -52,8 +53,19 @@ export function AccountPanel({ phone }: { phone: Phone }): ReactNode {
     },
   });
 
+  const signInAdmin = useMutation({
+    async mutationFn() {
+      const email = DEMO_ADMIN_EMAIL;
+      const code = await receiveCode(email, () =>
+        guestClient.call(officeSessionRoutes.requestCode, { body: { email } }),
+      );
+      await guestClient.call(officeSessionRoutes.signIn, { body: { email, code } });
+      window.open('/office/');
+    },
+  });
+
   return (
-    <Panel title="Account" error={signIn.error}>
+    <Panel title="Account" error={signIn.error ?? signInAdmin.error}>
       <button className="primary" disabled={signIn.isPending} onClick={() => signIn.mutate()}>
         Sign in the demo member
       </button>
@@ -64,6 +76,9 @@ export function AccountPanel({ phone }: { phone: Phone }): ReactNode {
       <p className="muted">
         Or sign up in the app with any address. Its code arrives in the inbox.
       </p>
+      <button disabled={signInAdmin.isPending} onClick={() => signInAdmin.mutate()}>
+        Open the back office as the demo admin
+      </button>
     </Panel>
   );
 }

@@ -1,4 +1,9 @@
+export * from './changes';
+export * from './formatCount';
+export * from './imports';
 export * from './media';
+export * from './offers';
+export * from './overview';
 export * from './products';
 export * from './programme';
 export * from './resource';
@@ -6,3 +11,5 @@ export * from './routeGroups';
 export * from './session';
 export * from './staff';
 export * from './stores';
+export * from './tillKeys';
+export * from './unmatchedLines';

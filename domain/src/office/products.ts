@@ -1,3 +1,4 @@
+import omit from 'lodash/omit.js';
 import { z } from 'zod';
 
 import { departmentSchema, productInputSchema, productSchema } from '../products';
@@ -9,7 +10,7 @@ const officeProductSchema = productSchema.omit({ image: true }).extend({
 });
 export type OfficeProduct = z.infer<typeof officeProductSchema>;
 
-export const officeProductRoutes = defineResourceRoutes({
+const resourceRoutes = defineResourceRoutes({
   name: 'products',
   access: 'editor',
   record: officeProductSchema,
@@ -20,3 +21,6 @@ export const officeProductRoutes = defineResourceRoutes({
     status: z.enum(['onSale', 'archived']).optional(),
   }),
 });
+
+/** Receipts, lists and baskets name products, so a product is archived and never deleted. */
+export const officeProductRoutes = omit(resourceRoutes, 'delete');

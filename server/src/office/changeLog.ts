@@ -1,10 +1,14 @@
+import type { ListPage, ListQuery, LoggedChange } from '@punnet/domain/office';
+import { sql } from 'kysely';
+
 import type { Database } from '../platform/database/connection';
+import { selectListPage } from './listPages';
 
 /** What a staff write did. Only `member` may identify a member, since the rest outlives a purge. */
 export interface Change {
   /** In the past tense, such as `Blocked a card`. */
   summary: string;
-  /** The record of the route's resource that the entry links to. Never a member's id. */
+  /** The changed record of the route's resource. Never a member's id. */
   recordId?: string;
   changedFields?: string[];
   member?: { id: string; reason?: string };
@@ -32,4 +36,23 @@ export async function recordChange(
       .values({ changeId, memberId: member.id, reason: member.reason })
       .execute();
   }
+}
+
+export async function listChanges(db: Database, query: ListQuery): Promise<ListPage<LoggedChange>> {
+  const searchText = sql`concat_ws(' ', staff_email, summary, card.number)`;
+  const changes = db
+    .selectFrom('staffChange as change')
+    .leftJoin('staffChangeMember as subject', 'subject.changeId', 'change.id')
+    .leftJoin('card', 'card.memberId', 'subject.memberId')
+    .selectAll('change')
+    .select(['subject.reason', 'card.number as cardNumber'])
+    .$if(query.q !== '', builder =>
+      builder.where(sql<boolean>`strpos(lower(${searchText}), lower(${query.q})) > 0`),
+    )
+    .orderBy('change.id', query.order);
+  const { items, hasNextPage } = await selectListPage(changes, query);
+  return {
+    items: items.map(row => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    hasNextPage,
+  };
 }

@@ -1,20 +1,32 @@
 import cookie from '@fastify/cookie';
 import staticFiles from '@fastify/static';
 
+import { registerImportStaffRoutes } from '../imports/staffRoutes';
 import { registerMediaStaffRoutes } from '../media/staffRoutes';
+import { registerOfferStaffRoutes } from '../offers/staffRoutes';
 import type { Feature } from '../platform/feature';
 import { resolveProjectPath } from '../platform/paths';
+import { registerProductStaffRoutes } from '../products/staffRoutes';
+import { registerUnmatchedLineRoutes } from '../receipts/unmatchedLineRoutes';
 import { registerSessionRoutes, sendStaffCodeJob } from '../staff/sessionRoutes';
 import { registerStaffAccountRoutes } from '../staff/staffRoutes';
 import { deleteExpiredStaffSessions } from '../staff/staffSessions';
 import { registerStoreStaffRoutes } from '../stores/staffRoutes';
+import { registerTillKeyStaffRoutes } from '../till/staffRoutes';
 import { createOfficeRouter } from './officeRouter';
 import { programmeRegistrations } from './programmeRoutes';
+import { registerReportRoutes } from './staffRoutes';
 
 const registrations = [
+  registerImportStaffRoutes,
   registerMediaStaffRoutes,
+  registerOfferStaffRoutes,
+  registerProductStaffRoutes,
+  registerReportRoutes,
   registerStaffAccountRoutes,
   registerStoreStaffRoutes,
+  registerTillKeyStaffRoutes,
+  registerUnmatchedLineRoutes,
   ...programmeRegistrations,
 ];
 

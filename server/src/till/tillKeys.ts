@@ -4,12 +4,16 @@ import type { TillCaller } from '../platform/http/callers';
 import { HttpError } from '../platform/http/httpError';
 import { generateToken, hashToken } from '../platform/secrets';
 
-/** Returns the new key, of which only the hash is stored. */
+export function getKeySuffix(key: string): string {
+  return key.slice(-4);
+}
+
+/** Returns the new key, of which only the hash and the suffix are stored. */
 export async function createTillKey(db: Database, storeId: string, now: Date): Promise<string> {
   const key = `till_${generateToken()}`;
   await db
     .insertInto('tillKey')
-    .values({ keyHash: hashToken(key), storeId, createdAt: now })
+    .values({ keyHash: hashToken(key), keySuffix: getKeySuffix(key), storeId, createdAt: now })
     .execute();
   return key;
 }

@@ -6,6 +6,7 @@ import { DataTable } from 'react-admin';
 import { AddButton } from '../../components/AddButton';
 import { ListPage } from '../../components/ListPage';
 import { RecordLink } from '../../components/RecordLink';
+import { ImportButton } from '../imports/ImportButton';
 
 const Column = DataTable.Col<Store>;
 
@@ -14,7 +15,12 @@ export function StoreList(): ReactNode {
     <ListPage
       title="Stores"
       description="Addresses, opening hours and notices, as the app shows them."
-      actions={<AddButton label="New store" />}
+      actions={
+        <>
+          <ImportButton kind="stores" />
+          <AddButton label="New store" />
+        </>
+      }
       sort={{ field: 'name', order: 'ASC' }}
       searchLabel="Search stores"
       empty={{

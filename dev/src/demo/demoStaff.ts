@@ -1,1 +1,0 @@
-export const DEMO_ADMIN_EMAIL = 'admin@example.com';

@@ -1,0 +1,11 @@
+import { getWeekStart } from '@punnet/domain/calendar';
+import { useListContext } from 'react-admin';
+
+import { useSession } from '../../api/session';
+
+/** The Monday of the week that the list of offers shows. */
+export function useSelectedWeek(): string {
+  const { today } = useSession();
+  const { week = today } = useListContext().filterValues as { week?: string };
+  return getWeekStart(week);
+}

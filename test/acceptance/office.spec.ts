@@ -1,0 +1,48 @@
+import { DEMO_ADMIN_EMAIL, DEMO_STORE_CODE } from '@punnet/dev/demo/demoIds';
+
+import { expect, test } from '../support/office';
+import { clickButton, fillFields, openMenuItem } from '../support/officeActions';
+
+test('the workbench opens the back office as the demo admin', async ({ page }) => {
+  await page.goto('/');
+  const popup = page.waitForEvent('popup');
+
+  await clickButton(page, 'Open the back office as the demo admin');
+
+  await expect((await popup).getByText(DEMO_ADMIN_EMAIL)).toBeAttached();
+});
+
+test('a form asks before typed text is lost', async ({ office }) => {
+  await office.goto('/office/#/products/create');
+  await fillFields(office, { Name: 'Quinces' });
+  const confirmation = office.waitForEvent('dialog').then(dialog => dialog.dismiss());
+
+  await openMenuItem(office, 'Stores');
+  await confirmation;
+
+  await expect(office.getByLabel('Name')).toHaveValue('Quinces');
+});
+
+test("the server's refusal shows beside its field", async ({ office }) => {
+  await openMenuItem(office, 'Stores');
+  await office
+    .getByRole('link', { name: /^Paris/ })
+    .first()
+    .click();
+
+  await fillFields(office, { Code: DEMO_STORE_CODE });
+  await clickButton(office, 'Save');
+
+  await expect(office.getByLabel('Code', { exact: true })).toHaveAccessibleDescription(
+    'Another store has this code.',
+  );
+});
+
+test("an editor's menu has no admin pages", async ({ office, server }) => {
+  await server.context.db.updateTable('staff').set({ role: 'editor' }).execute();
+
+  await office.reload();
+
+  await expect(office.getByRole('link', { name: 'Products' })).toBeVisible();
+  await expect(office.getByRole('link', { name: /Staff|Till keys|Members/ })).toHaveCount(0);
+});
