@@ -1,1 +1,4 @@
+export * from './inputSchemas';
 export * from './routes';
+export * from './schedule';
+export * from './schemas';

@@ -1,3 +1,45 @@
-import type { Feature } from '../platform/feature';
+import staticFiles from '@fastify/static';
+import { GAME_PAGE_PATH, gameRoutes } from '@punnet/domain/game';
 
-export const gameFeature: Feature = {};
+import type { Feature } from '../platform/feature';
+import { HttpError } from '../platform/http/httpError';
+import { resolveProjectPath } from '../platform/paths';
+import { getGameBoard } from './board';
+import { getGameStatus } from './gameStatus';
+import { createGameSession } from './sessions';
+import { verifyTicket } from './tickets';
+
+export const gameFeature: Feature = {
+  registerRoutes(router, context) {
+    void router.http.register(staticFiles, {
+      root: resolveProjectPath('game', 'dist'),
+      prefix: GAME_PAGE_PATH,
+      decorateReply: false,
+    });
+
+    router.handle(gameRoutes.getStatus, ({ caller }) =>
+      getGameStatus(context, caller.participantId),
+    );
+
+    router.handle(gameRoutes.createSession, ({ caller, headers }) => {
+      if (caller.cardStatus === 'blocked') {
+        throw new HttpError(403, 'card_blocked', 'Your card is unavailable. Please ask in store.');
+      }
+      return createGameSession(context, caller, headers['idempotency-key'] ?? null);
+    });
+
+    router.handle(gameRoutes.getBoard, ({ body }) =>
+      getGameBoard(context.db, verifyTicket(context, body.ticket)),
+    );
+  },
+  async exportMemberData({ db }, memberId) {
+    const gamePlays = await db
+      .selectFrom('gameSession')
+      .leftJoin('reward', 'reward.id', 'gameSession.rewardId')
+      .select(['startedAt', 'crates', 'reward.title as prize'])
+      .where('gameSession.memberId', '=', memberId)
+      .orderBy('startedAt')
+      .execute();
+    return { gamePlays };
+  },
+};
