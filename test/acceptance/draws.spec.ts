@@ -85,6 +85,8 @@ test('a member fills, enters, edits, wins, claims and collects a basket', async 
 
   await phone.moveClockTo('2027-01-11T09:00:00Z');
   await server.inbox.takeMessage(DEMO_MEMBER_EMAIL, /^You won/);
+  await phone.openLink('home');
+  await phone.tap(/^You won/);
   await phone.tap('Claim your prize');
   await phone.tap(/^Collect from Lyon/);
   await expect(phone.getText('Your prize is waiting')).toBeVisible();

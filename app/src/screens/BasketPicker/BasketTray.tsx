@@ -98,7 +98,9 @@ export function BasketTray({ basket, submitButton, note }: BasketTrayProps): Rea
   if (isKeyboardVisible) {
     return (
       <Footer>
-        <BasketTotals basket={basket} />
+        <Row>
+          <BasketTotals basket={basket} />
+        </Row>
       </Footer>
     );
   }

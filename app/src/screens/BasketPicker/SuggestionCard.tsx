@@ -79,11 +79,11 @@ export function SuggestionCard({
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors }) => ({
   // The border separates stacked cards of the same tint.
   card: { flexGrow: 1, borderRadius: radii.sheet, borderWidth: 1, borderColor: colors.page },
   // Overlaps the empty margin above a cut-out.
-  reason: { zIndex: 1, marginBottom: isLargeText ? -spacing.sm : -spacing.xl },
+  reason: { zIndex: 1, marginBottom: -spacing.md },
   button: { flex: 1, paddingHorizontal: spacing.sm },
   pictureFrame: { flexGrow: 1, minHeight: 72 },
   picture: { flex: 1 },

@@ -22,6 +22,7 @@ const CHOICE_DISTANCE = 96;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.12;
 /** Enough for a tilted card to clear the screen. */
+const HIDDEN_DISTANCE_IN_WINDOWS = 1.5;
 const EXIT_DISTANCE_IN_WINDOWS = 1.6;
 const DEGREES_PER_POINT = 0.04;
 const OFFSET_PER_DEPTH = -9;
@@ -98,6 +99,7 @@ export function SwipeCard({
   });
 
   const cardStyle = useAnimatedStyle(() => ({
+    display: Math.abs(offsetX.get()) > windowWidth * HIDDEN_DISTANCE_IN_WINDOWS ? 'none' : 'flex',
     transform: [
       { translateX: offsetX.get() },
       { translateY: animatedDepth.get() * OFFSET_PER_DEPTH },
