@@ -44,6 +44,8 @@ export function NativeWebView({
       onShouldStartLoadWithRequest={request => isSameOrigin(request.url, url)}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
+      // Pages are given the font scale, which Android would otherwise apply a second time.
+      textZoom={100}
       allowsInlineMediaPlayback
       allowsFullscreenVideo
       mediaPlaybackRequiresUserAction={false}
