@@ -13,8 +13,8 @@ import { Toolbar } from '../../components/Toolbar';
 import { useCard } from '../../features/card/CardProvider';
 import { NextVoucherPanel } from '../../features/points/NextVoucherPanel';
 import { RewardsGate } from '../../features/rewards/RewardsGate';
+import { RewardTicket } from '../../features/rewards/RewardTicket';
 import { useRewards } from '../../features/rewards/useRewards';
-import { RewardTicket } from './RewardTicket';
 
 function UpcomingRewards(): ReactNode {
   const { t } = useTranslation();

@@ -13,11 +13,11 @@ import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Ticket } from '../../components/Ticket';
 import { Touchable } from '../../components/Touchable';
-import { rewardDrawings } from '../../features/rewards/rewardDrawings';
 import { useTheme } from '../../libs/theme';
 import { useApiCache } from '../../services/apiQueries';
 import { useChain } from '../../services/useChain';
 import { useChainToday } from '../../services/useServerTime';
+import { rewardDrawings } from './rewardDrawings';
 
 const EXPIRY_WARNING_DAYS = 7;
 
