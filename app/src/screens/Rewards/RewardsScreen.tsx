@@ -11,6 +11,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Column } from '../../components/Stack';
 import { Toolbar } from '../../components/Toolbar';
 import { useCard } from '../../features/card/CardProvider';
+import { UpcomingGifts } from '../../features/gifts/UpcomingGifts';
 import { NextVoucherPanel } from '../../features/points/NextVoucherPanel';
 import { RewardsGate } from '../../features/rewards/RewardsGate';
 import { RewardTicket } from '../../features/rewards/RewardTicket';
@@ -21,9 +22,10 @@ function UpcomingRewards(): ReactNode {
   const { card } = useCard();
   return (
     card && (
-      <Column>
+      <Column gap="sm">
         <SectionHeader title={t('rewards.onTheWay')} />
         <NextVoucherPanel points={card.points} />
+        <UpcomingGifts />
       </Column>
     )
   );

@@ -1,0 +1,66 @@
+import ConfettiDrawing from '@punnet/brand/drawings/confetti.svg';
+import EmptyCrateDrawing from '@punnet/brand/drawings/slatted-crate.svg';
+import { type GameSession, getGameAvailability } from '@punnet/domain/game';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Headline } from '../../components/Headline';
+import { HeroDrawing, HeroScreen } from '../../components/HeroScreen';
+import { Notice } from '../../components/Notice';
+import { Footer } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { useGameStatus } from '../../features/game/useGameStatus';
+import { RewardTicket } from '../../features/rewards/RewardTicket';
+import { PlayButton } from './PlayButton';
+import type { PlayMutation } from './usePlay';
+
+interface GameResultProps {
+  session: GameSession;
+  hasPageFailed: boolean;
+  play: PlayMutation;
+}
+
+export function GameResult({ session, hasPageFailed, play }: GameResultProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useGameStatus().data ?? session.game;
+  const availability = getGameAvailability(status);
+  const { reward, result } = session;
+  const title = t(`game.${result}Title`);
+  // A play whose reply was lost can be retried, even if it was the day's last.
+  const canPlay = availability === 'open' || play.isError || play.isPending;
+  const statusText =
+    availability === 'open'
+      ? t('game.playsLeft', { count: status.playsLeft })
+      : t(`game.unavailable.${availability}.title`);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <HeroScreen
+      tint={reward ? 'cheese' : 'grocery'}
+      hero={<HeroDrawing source={reward ? ConfettiDrawing : EmptyCrateDrawing} />}
+      footer={
+        <Footer>
+          {canPlay && <PlayButton label={t('game.playAgain')} play={play} />}
+          <Button variant="outline" label={t('game.done')} onPress={() => navigation.goBack()} />
+        </Footer>
+      }
+    >
+      <Row>
+        <Chip label={statusText} />
+      </Row>
+      <Headline title={title} message={t(`game.${result}Message`)} />
+      {reward && <RewardTicket reward={reward} />}
+      {hasPageFailed && (
+        <Notice icon="alert-circle-outline" tint="panel" message={t('game.pageFailed')} />
+      )}
+    </HeroScreen>
+  );
+}
