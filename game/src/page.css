@@ -60,8 +60,7 @@ main {
   --stripe: calc(100vw / 9);
   flex: none;
   height: max(28px, 16vh - 48px);
-  background: linear-gradient(90deg, var(--color-brand) 50%, var(--drawing-cream) 0) 0 0 /
-    calc(2 * var(--stripe));
+  background: linear-gradient(90deg, var(--color-brand) 50%, white 0) 0 0 / calc(2 * var(--stripe));
   mask:
     linear-gradient(black, black) top / 100% calc(100% - var(--stripe) / 2) no-repeat,
     radial-gradient(closest-side, black 97%, transparent) left bottom / var(--stripe) var(--stripe)

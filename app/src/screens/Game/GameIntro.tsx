@@ -9,10 +9,11 @@ import { Chip } from '../../components/Chip';
 import { Fact } from '../../components/Fact';
 import { Figures } from '../../components/Figures';
 import { Headline } from '../../components/Headline';
-import { HeroDrawing, HeroScreen } from '../../components/HeroScreen';
+import { HeroScreen } from '../../components/HeroScreen';
 import { Footer } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { useChain } from '../../services/useChain';
+import { GameHero } from './GameHero';
 import { PlayButton } from './PlayButton';
 import type { PlayMutation } from './usePlay';
 
@@ -30,7 +31,7 @@ export function GameIntro({ terms, playsLeft, play }: GameIntroProps): ReactNode
   return (
     <HeroScreen
       tint="butcher"
-      hero={<HeroDrawing source={LuckyCrateDrawing} />}
+      hero={<GameHero source={LuckyCrateDrawing} />}
       footer={
         <Footer>
           <PlayButton label={t('game.play')} play={play} />

@@ -1,5 +1,5 @@
 import ConfettiDrawing from '@punnet/brand/drawings/confetti.svg';
-import EmptyCrateDrawing from '@punnet/brand/drawings/slatted-crate.svg';
+import MixedCrateDrawing from '@punnet/brand/drawings/mixed-crate.svg';
 import { type GameSession, getGameAvailability } from '@punnet/domain/game';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
@@ -9,12 +9,13 @@ import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Headline } from '../../components/Headline';
-import { HeroDrawing, HeroScreen } from '../../components/HeroScreen';
+import { HeroScreen } from '../../components/HeroScreen';
 import { Notice } from '../../components/Notice';
 import { Footer } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { useGameStatus } from '../../features/game/useGameStatus';
 import { RewardTicket } from '../../features/rewards/RewardTicket';
+import { GameHero } from './GameHero';
 import { PlayButton } from './PlayButton';
 import type { PlayMutation } from './usePlay';
 
@@ -44,8 +45,8 @@ export function GameResult({ session, hasPageFailed, play }: GameResultProps): R
 
   return (
     <HeroScreen
-      tint={reward ? 'cheese' : 'grocery'}
-      hero={<HeroDrawing source={reward ? ConfettiDrawing : EmptyCrateDrawing} />}
+      tint={reward ? 'cheese' : 'produce'}
+      hero={<GameHero source={reward ? ConfettiDrawing : MixedCrateDrawing} />}
       footer={
         <Footer>
           {canPlay && <PlayButton label={t('game.playAgain')} play={play} />}

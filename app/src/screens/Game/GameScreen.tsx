@@ -44,9 +44,12 @@ function MemberGame({ memberId }: { memberId: string }): ReactNode {
   const [session, setSession] = useState<GameSession>();
   const [pageState, setPageState] = useState<'open' | 'finished' | 'failed'>('open');
   const handlePageError = useCallback(() => setPageState('failed'), []);
-  const play = usePlay(memberId, newSession => {
-    setSession(newSession);
-    setPageState('open');
+  const play = usePlay(memberId, {
+    onStart(newSession) {
+      setSession(newSession);
+      setPageState('open');
+    },
+    onRefusal: () => setSession(undefined),
   });
 
   if (!session) {

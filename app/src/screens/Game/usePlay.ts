@@ -10,7 +10,12 @@ import { useRuntime } from '../../services/runtime';
 
 export type PlayMutation = UseMutationResult<GameSession, Error, void>;
 
-export function usePlay(memberId: string, onStart: (session: GameSession) => void): PlayMutation {
+interface PlayCallbacks {
+  onStart: (session: GameSession) => void;
+  onRefusal: () => void;
+}
+
+export function usePlay(memberId: string, { onStart, onRefusal }: PlayCallbacks): PlayMutation {
   const { api, services } = useRuntime();
   const apiCache = useApiCache();
 
@@ -39,6 +44,7 @@ export function usePlay(memberId: string, onStart: (session: GameSession) => voi
     async onError(error) {
       if (error instanceof ApiError && error.kind === 'refused') {
         await apiCache.invalidate(gameRoutes.getStatus);
+        onRefusal();
       }
     },
   });

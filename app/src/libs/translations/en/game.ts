@@ -47,7 +47,7 @@ export const game = {
   winTitle: 'You won!',
   winMessage: 'Your voucher is already in Rewards.',
   loseTitle: 'Not this time',
-  loseMessage: 'There was no three of a kind in those crates.',
+  loseMessage: 'No fruit came up three times.',
   done: 'Done',
   gifts: {
     onDate: 'Yours on {{date}}',
