@@ -4,6 +4,7 @@ import { Admin, type LayoutProps, Resource } from 'react-admin';
 import { createAuthProvider } from './api/authProvider';
 import { queryClient } from './api/client';
 import { dataProvider } from './api/dataProvider';
+import { i18nProvider } from './i18nProvider';
 import { Layout } from './layout/Layout';
 import { OverviewPage } from './pages/overview/OverviewPage';
 import { SignInPage } from './pages/signIn/SignInPage';
@@ -24,6 +25,7 @@ export function Office(): ReactNode {
     <Admin
       authProvider={authProvider}
       dataProvider={dataProvider}
+      i18nProvider={i18nProvider}
       queryClient={queryClient}
       dashboard={OverviewPage}
       layout={OfficeLayout}

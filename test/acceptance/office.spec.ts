@@ -46,3 +46,14 @@ test("an editor's menu has no admin pages", async ({ office, server }) => {
   await expect(office.getByRole('link', { name: 'Products' })).toBeVisible();
   await expect(office.getByRole('link', { name: /Staff|Till keys|Members/ })).toHaveCount(0);
 });
+
+test('a form keeps its text when the session has ended', async ({ office, server }) => {
+  await office.goto('/office/#/staff/create');
+  await fillFields(office, { 'E-mail address': 'noor@example.com' });
+  await server.context.db.deleteFrom('staffSession').execute();
+
+  await clickButton(office, 'Save');
+
+  await expect(office.getByRole('link', { name: 'Sign in again' })).toBeVisible();
+  await expect(office.getByLabel('E-mail address')).toHaveValue('noor@example.com');
+});

@@ -1,13 +1,9 @@
 import type { Credentials } from '@punnet/domain/auth';
 import { hasStaffAccess, officeSessionRoutes, type StaffRole } from '@punnet/domain/office';
-import { type AuthProvider, HttpError } from 'react-admin';
+import type { AuthProvider } from 'react-admin';
 
 import { callRoute, queryClient } from './client';
-import { sessionQuery } from './session';
-
-function isUnauthorized(error: unknown): error is HttpError {
-  return error instanceof HttpError && error.status === 401;
-}
+import { isUnauthorized, sessionQuery } from './session';
 
 export function createAuthProvider(resources: { name: string; access: StaffRole }[]): AuthProvider {
   return {
@@ -27,7 +23,12 @@ export function createAuthProvider(resources: { name: string; access: StaffRole 
     async checkAuth() {
       await queryClient.ensureQueryData(sessionQuery);
     },
-    checkError: error => (isUnauthorized(error) ? Promise.reject(error) : Promise.resolve()),
+    // Rejecting would leave the page and lose its form. The layout shows an alert instead.
+    async checkError(error) {
+      if (isUnauthorized(error)) {
+        await queryClient.invalidateQueries(sessionQuery);
+      }
+    },
     async canAccess({ resource }) {
       const { role } = await queryClient.ensureQueryData(sessionQuery);
       return hasStaffAccess(

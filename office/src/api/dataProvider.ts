@@ -22,9 +22,11 @@ async function getList<Item extends RaRecord>(
     `${OFFICE_API_PATH}/${resource}`,
     { query },
   );
-  return total === undefined
-    ? { data: items, pageInfo: { hasNextPage, hasPreviousPage: (pagination?.page ?? 1) > 1 } }
-    : { data: items, total };
+  const offset = pagination ? (pagination.page - 1) * pagination.perPage : 0;
+  if (hasNextPage) {
+    return { data: items, pageInfo: { hasNextPage, hasPreviousPage: offset > 0 } };
+  }
+  return { data: items, total: total ?? offset + items.length };
 }
 
 function getRecords<Item>(resource: string, ids: Identifier[]): Promise<Item[]> {

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@punnet/domain/calendar';
 import { officeSessionRoutes, type StaffSession } from '@punnet/domain/office';
 import { queryOptions } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
+import { HttpError } from 'react-admin';
 
 import { callRoute } from './client';
 
@@ -10,6 +11,10 @@ export const sessionQuery = queryOptions({
   queryFn: () => callRoute(officeSessionRoutes.getSession),
   staleTime: MINUTE_MS,
 });
+
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof HttpError && error.status === 401;
+}
 
 export const SessionContext = createContext<StaffSession | null>(null);
 

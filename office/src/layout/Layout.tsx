@@ -1,9 +1,8 @@
-import { Box, CssBaseline } from '@mui/material';
+import { Alert, Box, Button, CssBaseline } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useEffect } from 'react';
-import { useLogoutIfAccessDenied } from 'react-admin';
+import type { ReactNode } from 'react';
 
-import { SessionContext, sessionQuery } from '../api/session';
+import { isUnauthorized, SessionContext, sessionQuery } from '../api/session';
 import type { Section } from './section';
 import { Sidebar } from './Sidebar';
 
@@ -12,16 +11,24 @@ interface LayoutProps {
   children: ReactNode;
 }
 
+function SessionEndedAlert(): ReactNode {
+  return (
+    <Alert
+      severity="warning"
+      action={
+        <Button href={import.meta.env.BASE_URL} target="_blank">
+          Sign in again
+        </Button>
+      }
+      sx={{ position: 'sticky', top: 8, zIndex: 'appBar', mb: 2 }}
+    >
+      You have been signed out. Sign in again in a new tab, then come back: what you typed is kept.
+    </Alert>
+  );
+}
+
 export function Layout({ sections, children }: LayoutProps): ReactNode {
   const { data: session, error } = useQuery(sessionQuery);
-  const logoutIfAccessDenied = useLogoutIfAccessDenied();
-
-  useEffect(() => {
-    if (error) {
-      void logoutIfAccessDenied(error);
-    }
-  }, [error, logoutIfAccessDenied]);
-
   if (!session) {
     return null;
   }
@@ -31,6 +38,7 @@ export function Layout({ sections, children }: LayoutProps): ReactNode {
       <Box sx={{ display: { md: 'flex' }, minHeight: '100vh' }}>
         <Sidebar sections={sections} />
         <Box component="main" sx={{ flex: 1, minWidth: 0, maxWidth: 1280, p: { xs: 2, md: 4 } }}>
+          {isUnauthorized(error) && <SessionEndedAlert />}
           {children}
         </Box>
       </Box>

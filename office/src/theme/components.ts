@@ -12,7 +12,13 @@ export function createComponentOverrides(tokens: Palette): ThemeOptions['compone
   } as const;
 
   return {
-    MuiCssBaseline: { styleOverrides: { '*': { textRendering: 'geometricPrecision' } } },
+    MuiCssBaseline: {
+      styleOverrides: {
+        '*': { textRendering: 'geometricPrecision' },
+        // Keeps a focused input clear of a form's sticky Save bar.
+        html: { scrollPaddingBlock: 2 * sizes.toolbar },
+      },
+    },
     MuiButtonBase: {
       styleOverrides: { root: { '&.Mui-focusVisible': { outline: `2px solid ${tokens.ink}` } } },
     },
@@ -31,7 +37,13 @@ export function createComponentOverrides(tokens: Palette): ThemeOptions['compone
     },
     MuiTextField: { defaultProps: inputDefaults },
     MuiFormControl: { defaultProps: inputDefaults },
-    MuiOutlinedInput: { styleOverrides: { root: { borderRadius: radii.input } } },
+    MuiOutlinedInput: {
+      styleOverrides: {
+        root: { borderRadius: radii.input },
+        input: { '&::placeholder': { color: tokens.muted, opacity: 1 } },
+      },
+    },
+    MuiFormHelperText: { styleOverrides: { root: { marginBottom: spacing.xs } } },
     MuiAutocomplete: { defaultProps: { fullWidth: true }, styleOverrides: { paper: menu } },
     MuiPopover: { styleOverrides: { paper: menu } },
     MuiDialog: { styleOverrides: { paper: { borderRadius: radii.sheet, padding: spacing.sm } } },
@@ -69,6 +81,8 @@ export function createComponentOverrides(tokens: Palette): ThemeOptions['compone
         root: { backgroundColor: tokens.ink, color: tokens.page, borderRadius: radii.tile },
       },
     },
+    // An invalid form focuses its first error, where an open list would cover the messages.
+    RaAutocompleteInput: { defaultProps: { openOnFocus: false } },
     RaDataTable: { defaultProps: { bulkActionButtons: false } },
   };
 }

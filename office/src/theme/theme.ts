@@ -22,6 +22,7 @@ export function createOfficeTheme(mode: ColorScheme): ThemeOptions {
       primary: { main: tokens.brandText, contrastText: tokens.page },
       secondary: { main: tokens.ink, contrastText: tokens.page },
       error: { main: tokens.bad, contrastText: tokens.page },
+      warning: { main: tokens.brandText, contrastText: tokens.page },
       success: { main: tokens.good, contrastText: tokens.page },
       background: { default: tokens.page, paper: tokens.page },
       text: { primary: tokens.ink, secondary: tokens.muted },

@@ -102,4 +102,6 @@ export function ProductForm(): ReactNode {
   );
 }
 
-const styles = { months: { '& .MuiFormControlLabel-root': { width: 96 } } } as const;
+const styles = {
+  months: { '& .MuiFormControlLabel-root': { width: '16%', minWidth: 80 } },
+} as const;
