@@ -24,6 +24,9 @@ test('receipts and Use first', async ({ phone, inspectScreen }) => {
   await expect(phone.page.getByRole('dialog')).toBeVisible();
   await inspectScreen('use-first-sheet');
 
+  await phone.tap('Mark as used');
+  await phone.tap('Undo');
+  await phone.tap('King prawns, Today');
   await phone.tap('Mark as frozen');
   await phone.tap('See all: Use first');
   await expect(phone.getButton('Mark as used: Rib-eye steak')).toBeVisible();
