@@ -18,8 +18,17 @@ const PRODUCT_COUNTS: Record<Department, number> = {
 };
 const MEMBER_PRICE_RATIO = 0.8;
 
+/** A household comes back to the same products, so its shops are drawn from these. */
+const USUAL_PRODUCT_CODES: Record<Department, string[]> = {
+  produce: ['4450', '4135', '4414', '4011', '4959', '4430', '4046', '4323', '4562', '4664', '4629'],
+  grocery: ['5103', '5105', '5107', '5108', '5109', '5110'],
+  cheese: ['6104', '6105', '6106'],
+  butcher: ['7102', '7103', '7104', '7107'],
+  fish: ['8101', '8103', '8104', '8105'],
+};
+
 const UNLINKED_LINES: TillLine[] = [
-  { kind: 'item', code: '9204', label: 'CIDRE BRUT 75CL', qty: 1, amountCents: 395 },
+  { kind: 'item', code: '9204', label: 'JUS DE POMME 75CL', qty: 1, amountCents: 395 },
   { kind: 'deposit', label: 'CONSIGNE', qty: 1, amountCents: 25 },
 ];
 
@@ -33,8 +42,8 @@ function getDemoProduct(code: string): DemoProduct {
 
 /** Sorting by a hash shuffles the products the same way on every run. */
 function selectProducts(department: Department, date: string): DemoProduct[] {
-  const candidates = demoProducts
-    .filter(product => product.department === department)
+  const candidates = USUAL_PRODUCT_CODES[department]
+    .map(getDemoProduct)
     .filter(product => product.seasonMonths.length === 0 || isInSeason(product, getMonth(date)));
   const shuffled = sortBy(candidates, product => getDemoId('sale', date + product.code));
   return shuffled.slice(0, PRODUCT_COUNTS[department]);
