@@ -1,8 +1,8 @@
 import staticFiles from '@fastify/static';
 import { GAME_PAGE_PATH, gameRoutes } from '@punnet/domain/game';
 
+import { assertCardActive } from '../card/cards';
 import type { Feature } from '../platform/feature';
-import { HttpError } from '../platform/http/httpError';
 import { resolveProjectPath } from '../platform/paths';
 import { getGameBoard } from './board';
 import { getGameStatus } from './gameStatus';
@@ -22,9 +22,7 @@ export const gameFeature: Feature = {
     );
 
     router.handle(gameRoutes.createSession, ({ caller, headers }) => {
-      if (caller.cardStatus === 'blocked') {
-        throw new HttpError(403, 'card_blocked', 'Your card is unavailable. Please ask in store.');
-      }
+      assertCardActive(caller);
       return createGameSession(context, caller, headers['idempotency-key'] ?? null);
     });
 
