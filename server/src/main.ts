@@ -6,6 +6,7 @@ import { migrateDatabase } from './platform/database/migrate';
 import { startListening } from './platform/http/httpServer';
 import { createLogger } from './platform/logger';
 import { createSmtpMailer } from './platform/mail/smtpMailer';
+import { serveMetrics } from './platform/metrics';
 import { runCommand } from './platform/operatorError';
 import { loadEnvironment, parseSettings } from './platform/settings';
 import { createServer } from './server';
@@ -14,12 +15,23 @@ const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 await runCommand(async () => {
   const settings = parseSettings(loadEnvironment());
-  const db = await connectDatabase(settings.databaseUrl, settings.databasePoolSize);
-  await migrateDatabase(db);
+  const { databaseUrl, databasePoolSize, statementTimeoutMs } = settings;
 
+  // Migrations have a connection of their own, without the statement timeout.
+  const migrationDb = await connectDatabase(databaseUrl, 1);
+  await migrateDatabase(migrationDb);
+  await migrationDb.destroy();
+
+  const db = await connectDatabase(databaseUrl, databasePoolSize, statementTimeoutMs);
   const logger = createLogger(settings.logLevel);
   const mailer = createSmtpMailer(settings.smtpUrl, settings.mailFrom);
   const server = await createServer({ settings, db, mailer, clock: systemClock, logger });
+  if (settings.metricsPort !== undefined) {
+    await serveMetrics(server.http, server.context.jobs, {
+      host: settings.metricsHost,
+      port: settings.metricsPort,
+    });
+  }
   await startListening(server.http, settings);
   server.scheduler.start();
 

@@ -1,4 +1,4 @@
-import { isTimeZone } from '@punnet/domain/calendar';
+import { isTimeZone, SECOND_MS } from '@punnet/domain/calendar';
 import { type ChainSettings, DEFAULT_CHAIN_SETTINGS } from '@punnet/domain/chain';
 import dotenv from 'dotenv';
 import pickBy from 'lodash/pickBy.js';
@@ -25,6 +25,10 @@ export interface Settings extends DataSettings {
   appSecret: string;
   host: string;
   port: number;
+  metricsHost: string;
+  /** Without it, no metrics are collected. */
+  metricsPort?: number;
+  statementTimeoutMs: number;
   trustedProxies: string[];
   signInRequestsPerIpPerMinute: number;
   logLevel: string;
@@ -66,13 +70,18 @@ const proxySchema = z.union(
   'must list proxy addresses or CIDR ranges, or be loopback or uniquelocal',
 );
 
+const portSchema = z.coerce.number('must be a port number').int().min(0).max(65535);
+
 const serverVariablesSchema = dataVariablesSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtp://user:password@host:587' }),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address'),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must look like https://punnet.example.com' }),
   APP_SECRET: z.string().min(32, 'must have at least 32 characters (openssl rand -hex 32)'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(4000),
+  PORT: portSchema.default(4000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  STATEMENT_TIMEOUT_SECONDS: createCountSchema(60),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(',').map(entry => entry.trim()))
@@ -134,6 +143,9 @@ export function parseSettings(environment: Environment): Settings {
     appSecret: variables.APP_SECRET,
     host: variables.HOST,
     port: variables.PORT,
+    metricsHost: variables.METRICS_HOST,
+    metricsPort: variables.METRICS_PORT,
+    statementTimeoutMs: variables.STATEMENT_TIMEOUT_SECONDS * SECOND_MS,
     trustedProxies: variables.TRUST_PROXY,
     signInRequestsPerIpPerMinute: variables.SIGN_IN_REQUESTS_PER_IP_PER_MINUTE,
     logLevel: variables.LOG_LEVEL,

@@ -45,12 +45,28 @@ function describeConnectionFailure(databaseUrl: string, error: unknown): string 
 // Without a listener, a dropped connection ends the process. Its query rejects on its own.
 function ignoreConnectionError(): void {}
 
-export async function connectDatabase(databaseUrl: string, poolSize = 10): Promise<Database> {
+function createTimeoutOptions(statementTimeoutMs: number): pg.PoolConfig {
+  return {
+    statement_timeout: statementTimeoutMs,
+    // Releases the locks of a process that froze or lost its network in a transaction.
+    idle_in_transaction_session_timeout: statementTimeoutMs,
+    // Measured by the client, for a database that no longer answers at all.
+    query_timeout: statementTimeoutMs + CONNECTION_TIMEOUT_MS,
+  };
+}
+
+/** Without `statementTimeoutMs`, statements may run for any length of time. */
+export async function connectDatabase(
+  databaseUrl: string,
+  poolSize = 10,
+  statementTimeoutMs?: number,
+): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: poolSize,
     types: createTypeParsers(),
+    ...(statementTimeoutMs !== undefined && createTimeoutOptions(statementTimeoutMs)),
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));

@@ -1,11 +1,16 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
+import { DatabaseUnavailableError, isTransientFailure } from './unavailableError';
+
 // Statements with a variable number of parameters would otherwise fill each connection's memory.
 const MAX_STATEMENT_COUNT = 500;
 const MAX_PARAMETER_COUNT = 50;
 
-/** Names each statement, so that a connection parses and plans it once. Kysely does not. */
+/**
+ * Does two things that Kysely does not. It names each statement, so that a connection parses and
+ * plans it once, and it destroys a connection that failed instead of returning it to `pool`.
+ */
 export function createPreparedStatementPool(pool: pg.Pool): PostgresPool {
   const namesByText = new Map<string, string>();
   const wrappersByClient = new WeakMap<pg.PoolClient, PostgresPoolClient>();
@@ -20,15 +25,36 @@ export function createPreparedStatementPool(pool: pg.Pool): PostgresPool {
   }
 
   function wrapClient(client: pg.PoolClient): PostgresPoolClient {
-    function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
-      return client.query({ name: getStatementName(text, values.length), text, values });
+    let failure: DatabaseUnavailableError | undefined;
+
+    async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+      // A rollback would only wait for a second timeout. Closing the connection has its effect.
+      if (failure) {
+        throw failure;
+      }
+      try {
+        return await client.query({ name: getStatementName(text, values.length), text, values });
+      } catch (error) {
+        if (isTransientFailure(error)) {
+          failure = new DatabaseUnavailableError(error);
+        }
+        throw failure ?? error;
+      }
     }
+
+    function release(): void {
+      const shouldDestroy = failure !== undefined;
+      client.release(shouldDestroy);
+    }
+
     // The cast drops Kysely's cursor overload, which only `.stream()` calls.
-    return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+    return { query, release } as unknown as PostgresPoolClient;
   }
 
   async function connect(): Promise<PostgresPoolClient> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch((error: unknown) => {
+      throw new DatabaseUnavailableError(error);
+    });
     const wrapper = wrappersByClient.get(client) ?? wrapClient(client);
     wrappersByClient.set(client, wrapper);
     return wrapper;

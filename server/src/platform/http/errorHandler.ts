@@ -1,7 +1,10 @@
 import type { ErrorResponse } from '@punnet/domain/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { DatabaseUnavailableError } from '../database/unavailableError';
 import { HttpError } from './httpError';
+
+type RequestError = FastifyError | HttpError | DatabaseUnavailableError;
 
 function convertValidationError(error: FastifyError): HttpError {
   const [issue] = error.validation ?? [];
@@ -10,9 +13,16 @@ function convertValidationError(error: FastifyError): HttpError {
   return new HttpError(400, 'invalid_request', message, field);
 }
 
-function convertToHttpError(error: FastifyError | HttpError): HttpError {
+function convertToHttpError(error: RequestError): HttpError {
   if (error instanceof HttpError) {
     return error;
+  }
+  if (error instanceof DatabaseUnavailableError) {
+    return new HttpError(
+      503,
+      'database_unavailable',
+      'Punnet is unavailable for a moment. Please try again.',
+    );
   }
   if (error.validation) {
     return convertValidationError(error);
@@ -24,12 +34,12 @@ function convertToHttpError(error: FastifyError | HttpError): HttpError {
 }
 
 export function sendErrorResponse(
-  error: FastifyError | HttpError,
+  error: RequestError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
   const { statusCode, code, message, field } = convertToHttpError(error);
-  if (statusCode === 500) {
+  if (statusCode >= 500) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   }
   const body: ErrorResponse = { code, message, field };

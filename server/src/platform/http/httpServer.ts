@@ -17,6 +17,8 @@ import { sendErrorResponse } from './errorHandler';
 import { createNotFoundError, HttpError } from './httpError';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
+/** The time allowed for receiving a request, which may be a video upload. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 // Clients often send a JSON content type with no body, which Fastify's own parser refuses.
 function acceptEmptyJsonBodies(http: FastifyInstance): void {
@@ -53,6 +55,9 @@ export async function createHttpServer(dependencies: ServerDependencies): Promis
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that arrives on an open connection during shutdown is served, not refused.
+    return503OnClosing: false,
     frameworkErrors: sendErrorResponse,
   });
 
@@ -75,6 +80,11 @@ export async function createHttpServer(dependencies: ServerDependencies): Promis
     request.log.info({ method, route: routeOptions.url, status: reply.statusCode, durationMs });
     done();
   });
+  // Closing ends only the idle connections. A busy one would be kept alive and stall the shutdown.
+  http.addHook('preClose', done => {
+    http.server.keepAliveTimeout = 1;
+    done();
+  });
 
   await http.register(helmet, {
     // Upgrading would break pages served over plain HTTP on a local network.
@@ -89,10 +99,11 @@ export async function createHttpServer(dependencies: ServerDependencies): Promis
   return http;
 }
 
-/** Resolves to the URL that the server listens on. */
+/** Resolves to the server's URL. Errors name the HOST and PORT settings with `settingPrefix`. */
 export async function startListening(
   http: FastifyInstance,
   { host, port }: { host: string; port: number },
+  settingPrefix = '',
 ): Promise<string> {
   await http.ready();
   try {
@@ -100,8 +111,8 @@ export async function startListening(
   } catch (error) {
     const message =
       getErrorCode(error) === 'EADDRINUSE'
-        ? `Port ${port} is in use. Stop the program that listens on it, or set PORT.`
-        : `Cannot listen on ${host}:${port} (${String(getErrorCode(error))}). Check HOST and PORT.`;
+        ? `Port ${port} is in use. Stop the program that listens on it, or set ${settingPrefix}PORT.`
+        : `Cannot listen on ${host}:${port} (${String(getErrorCode(error))}). Check ${settingPrefix}HOST and ${settingPrefix}PORT.`;
     throw new OperatorError(message, { cause: error });
   }
 }

@@ -1,10 +1,9 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
-import type { Database } from '../database/connection';
-
-const BATCH_SIZE = 25;
+import { connectDatabase, type Database } from '../database/connection';
+import { startPollingWorker, type Worker } from './worker';
 
 // The delay doubles from one second, so the last retry comes after about a day and a half.
 const RETRY_POLICY = { retryLimit: 17, retryDelay: 1, retryBackoff: true, expireInSeconds: 45 };
@@ -13,6 +12,8 @@ export interface JobQueue {
   /** Queues one job per id in `transaction`, so that the jobs exist only if it commits. */
   enqueue: (transaction: Database, job: { name: string }, ids: readonly string[]) => Promise<void>;
   startWorker: (name: string, run: (id: string) => Promise<void>) => Promise<void>;
+  /** The jobs that are queued or waiting for a retry, by name. */
+  countWaitingJobs: () => Promise<Map<string, number>>;
   stop: () => Promise<void>;
 }
 
@@ -40,29 +41,40 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
     );
   };
 
-  const startWorker: JobQueue['startWorker'] = async (name, run) => {
-    await boss.createQueue(name, { name, ...RETRY_POLICY });
+  // Under a lock, since pg-boss deadlocks when two starting processes create queues at once.
+  async function createQueue(name: string): Promise<void> {
+    const lockDb = await connectDatabase(databaseUrl, 1);
+    try {
+      await lockDb.transaction().execute(async transaction => {
+        await sql`select pg_advisory_xact_lock(hashtext('create-job-queue'))`.execute(transaction);
+        await boss.createQueue(name, { name, ...RETRY_POLICY });
+      });
+    } finally {
+      await lockDb.destroy();
+    }
+  }
 
-    const options = { batchSize: BATCH_SIZE, pollingIntervalSeconds: 0.5 };
-    const workerId = await boss.work<{ id: string }>(name, options, async jobs => {
-      // Throwing would retry the whole batch, so each job fails on its own.
-      const failedJobIds: string[] = [];
-      await Promise.all(
-        jobs.map(job =>
-          run(job.data.id).catch((error: unknown) => {
-            logger.warn({ err: error, job: name }, 'job failed');
-            failedJobIds.push(job.id);
-          }),
-        ),
-      );
-      if (failedJobIds.length > 0) {
-        await boss.fail(name, failedJobIds);
-      }
-      if (jobs.length === BATCH_SIZE) {
-        boss.notifyWorker(workerId);
-      }
-    });
+  const workersByName = new Map<string, Worker>();
+
+  const startWorker: JobQueue['startWorker'] = async (name, run) => {
+    if (!(await boss.getQueue(name))) {
+      await createQueue(name);
+    }
+    workersByName.set(name, startPollingWorker({ boss, logger, name, run }));
   };
 
-  return { enqueue, startWorker, stop: () => boss.stop() };
+  async function countWaitingJobs(): Promise<Map<string, number>> {
+    const countsByName = new Map<string, number>();
+    for (const name of workersByName.keys()) {
+      countsByName.set(name, await boss.getQueueSize(name));
+    }
+    return countsByName;
+  }
+
+  async function stop(): Promise<void> {
+    await Promise.all([...workersByName.values()].map(worker => worker.stop()));
+    await boss.stop();
+  }
+
+  return { enqueue, startWorker, countWaitingJobs, stop };
 }

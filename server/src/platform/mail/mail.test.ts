@@ -58,3 +58,31 @@ it('escapes markup in the HTML part', () => {
 
   expect(html).toContain('Hello &lt;b&gt;Ana&lt;/b&gt;');
 });
+
+it('escapes markup in highlights, paragraphs, rows and links', () => {
+  const markup = '"><script>';
+
+  const { html } = renderMail({
+    ...CONTENT,
+    highlight: markup,
+    paragraphs: [markup],
+    rows: [{ title: markup, detail: markup, value: markup }],
+    unsubscribeUrl: markup,
+  });
+
+  expect(html.match(/&quot;&gt;&lt;script&gt;/g)).toHaveLength(6);
+});
+
+it('does not turn a line break in the subject into a header', async () => {
+  let received;
+  const mailer = await connectToSmtpServer({
+    async onData(stream, _session, done) {
+      received = await text(stream);
+      done();
+    },
+  });
+
+  await mailer.send(renderMail({ ...CONTENT, subject: 'Ana\r\nCc: ben@example.com' }));
+
+  expect(received).toMatch(/^Subject: Ana Cc: ben@example.com/m);
+});

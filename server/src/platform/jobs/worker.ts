@@ -1,0 +1,76 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import noop from 'lodash/noop.js';
+import type PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+
+const BATCH_SIZE = 25;
+const POLLING_INTERVAL_MS = 500;
+
+interface WorkerOptions {
+  boss: PgBoss;
+  logger: Logger;
+  name: string;
+  run: (id: string) => Promise<void>;
+}
+
+export interface Worker {
+  /** Resolves once the batch in progress has finished. */
+  stop: () => Promise<void>;
+}
+
+/**
+ * Replaces `boss.work`, which does not await the statement that completes a batch. A database
+ * outage at that moment would be an unhandled rejection, and end the process.
+ */
+export function startPollingWorker({ boss, logger, name, run }: WorkerOptions): Worker {
+  const stopController = new AbortController();
+  const { signal } = stopController;
+
+  /** Resolves to the number of jobs that ran. */
+  async function runBatch(): Promise<number> {
+    const jobs = await boss.fetch<{ id: string }>(name, { batchSize: BATCH_SIZE });
+    const completedJobIds: string[] = [];
+    const failedJobIds: string[] = [];
+    await Promise.all(
+      jobs.map(async job => {
+        try {
+          await run(job.data.id);
+          completedJobIds.push(job.id);
+        } catch (error) {
+          logger.warn({ err: error, job: name }, 'job failed');
+          failedJobIds.push(job.id);
+        }
+      }),
+    );
+    if (completedJobIds.length > 0) {
+      await boss.complete(name, completedJobIds);
+    }
+    if (failedJobIds.length > 0) {
+      await boss.fail(name, failedJobIds);
+    }
+    return jobs.length;
+  }
+
+  async function pollQueue(): Promise<void> {
+    while (!signal.aborted) {
+      const jobCount = await runBatch().catch((error: unknown) => {
+        // The batch's jobs expire, and are then retried.
+        logger.error({ err: error, job: name }, 'job queue error');
+        return 0;
+      });
+      if (jobCount < BATCH_SIZE) {
+        await sleep(POLLING_INTERVAL_MS, undefined, { signal }).catch(noop);
+      }
+    }
+  }
+
+  const polling = pollQueue();
+
+  function stop(): Promise<void> {
+    stopController.abort();
+    return polling;
+  }
+
+  return { stop };
+}
