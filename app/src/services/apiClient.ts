@@ -12,7 +12,7 @@ import axios, { AxiosError, type AxiosResponse, isAxiosError } from 'axios';
 import { ApiError } from '../libs/apiError';
 import type { Services } from './device';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface ApiClient {
   /** Rejects with an ApiError. */

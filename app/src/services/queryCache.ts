@@ -42,7 +42,9 @@ export function createQueryCache(storage: DeviceStorage): QueryCache {
     if (!schema || query.state.data !== undefined) {
       return undefined;
     }
-    const stored = schema.safeParse(await persister.retrieveQuery(query.queryHash));
+    // Unreadable storage counts as a miss, so that the request is still made.
+    const storedData = await persister.retrieveQuery(query.queryHash).catch(() => undefined);
+    const stored = schema.safeParse(storedData);
     if (stored.success) {
       restoringQueries.add(query);
     }

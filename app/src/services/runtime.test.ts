@@ -1,4 +1,4 @@
-import { createTestPhone, TEST_SESSION } from '@punnet/dev/testing';
+import { createTestPhone, TEST_CARD, TEST_SESSION } from '@punnet/dev/testing';
 import { cardRoutes } from '@punnet/domain/card';
 
 import { getMemberStorageKey } from './memberStorage';
@@ -84,4 +84,20 @@ it('fetches again when a stored query no longer matches its schema', async () =>
   await storage.setItem(key, (await storage.getItem(key)).replace('"points":342', '"points":[]'));
 
   expect(await fetchCardQuery(await loadRuntime(phone.services))).toEqual(card);
+});
+
+it('fetches a query when the storage cannot be opened', async () => {
+  const rejectAccess = () => Promise.reject(new Error('Simulated storage failure'));
+  Object.assign(phone.services.storage, { getItem: rejectAccess, removeItem: rejectAccess });
+
+  expect(await fetchCardQuery(runtime)).toEqual(TEST_CARD);
+});
+
+it("removes the member's queries when the keychain refuses to clear the session", async () => {
+  await fetchCardQuery(runtime);
+  phone.services.secureStore.setItem = () => Promise.reject(new Error('Simulated failure'));
+
+  await expect(runtime.session.clear()).rejects.toThrow('Simulated failure');
+
+  expect(await phone.services.storage.getAllKeys()).toEqual([]);
 });

@@ -26,7 +26,8 @@ export function createServerClock({ clock, storage }: Services): ServerClock {
   function recordServerTime(serverTime: number): void {
     const measuredOffsetMs = serverTime - clock.now();
     if (Math.abs(measuredOffsetMs - offsetMs.get()) > OFFSET_TOLERANCE_MS) {
-      void offsetMs.set(measuredOffsetMs);
+      // If the write fails, the offset still holds until the app closes.
+      void Promise.allSettled([offsetMs.set(measuredOffsetMs)]);
     }
   }
 

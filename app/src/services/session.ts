@@ -50,8 +50,8 @@ export function createSessionStore(
   async function clear(): Promise<void> {
     const current = session.get();
     if (current) {
-      await session.set(null);
-      await onSessionEnd(current.member.id);
+      // The member's data leaves the phone even if the keychain refuses the write.
+      await session.set(null).finally(() => onSessionEnd(current.member.id));
     }
   }
 
