@@ -12,7 +12,8 @@ const NODE_ARGUMENTS = {
 
 export interface ServerProcess {
   url: string;
-  stop: () => Promise<void>;
+  /** Sends `signal`, SIGTERM by default, and resolves to the exit code. */
+  stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 }
 
 /** Runs the production entry point in its own process, on a free loopback port. */
@@ -37,9 +38,10 @@ export async function startServerProcess(
     });
   });
 
-  async function stop(): Promise<void> {
-    child.kill();
+  async function stop(signal?: NodeJS.Signals): Promise<number | null> {
+    child.kill(signal);
     await exit;
+    return child.exitCode;
   }
 
   return { url, stop };

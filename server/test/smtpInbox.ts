@@ -12,7 +12,7 @@ export interface SmtpInbox extends Inbox {
 }
 
 /** An inbox behind a real SMTP server on loopback. A message's `text` is its undecoded source. */
-export async function startSmtpInbox(): Promise<SmtpInbox> {
+export async function startSmtpInbox(requestedPort = 0): Promise<SmtpInbox> {
   const inbox = createInbox();
   const smtpServer = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
@@ -26,7 +26,7 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
         .then(() => done(), done);
     },
   });
-  const listener = smtpServer.listen(0, '127.0.0.1');
+  const listener = smtpServer.listen(requestedPort, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = listener.address() as AddressInfo;
   return { ...inbox, url: `smtp://127.0.0.1:${port}`, close: () => smtpServer.close() };

@@ -18,6 +18,7 @@ const warningSchema = z.object({
     'noOffersToday',
     'noOffersNextMonday',
     'noDrawNextWeek',
+    'noQuizNextWeek',
     'noTillKey',
     'noPostcodes',
   ]),

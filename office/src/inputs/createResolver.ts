@@ -20,12 +20,29 @@ function fillEmptyText(schema: z.ZodType, values: FieldValues): FieldValues {
   return filledValues;
 }
 
+/** The message of an issue for which the schema has none. */
+function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
+  if (isNil(issue.input) || issue.input === '') {
+    return 'Fill this in.';
+  }
+  if (issue.code === 'invalid_type' && ['int', 'number'].includes(issue.expected)) {
+    return issue.expected === 'int' ? 'Enter a whole number.' : 'Enter a number.';
+  }
+  if (issue.code === 'too_small' && issue.origin === 'number') {
+    return issue.inclusive
+      ? `Enter ${issue.minimum} or more.`
+      : `Enter more than ${issue.minimum}.`;
+  }
+  if (issue.code === 'too_big' && issue.origin === 'number') {
+    return `Enter ${issue.maximum} or less.`;
+  }
+  return undefined;
+}
+
 /** Validates a form with the API's own schema, and submits the parsed values. */
 export function createResolver(schema: z.ZodType<object>): Resolver {
   return values => {
-    const result = schema.safeParse(fillEmptyText(schema, values), {
-      error: ({ input }) => (isNil(input) || input === '' ? 'Fill this in.' : undefined),
-    });
+    const result = schema.safeParse(fillEmptyText(schema, values), { error: describeIssue });
     if (result.success) {
       return { values: result.data, errors: {} };
     }

@@ -1,10 +1,10 @@
 import { addMilliseconds, DAY_MS } from '@punnet/domain/calendar';
 import { type Draw, type DrawKind, getDrawStatus } from '@punnet/domain/draws';
+import { getImageSet } from '@punnet/domain/media';
 import { sql } from 'kysely';
 
 import type { Database } from '../platform/database/connection';
 import { createNotFoundError, HttpError } from '../platform/http/httpError';
-import { getImageSet } from '../platform/media/mediaPaths';
 import { expandBaskets } from './baskets';
 import { hashText } from './drawCrypto';
 

@@ -1,11 +1,10 @@
 import { mkdirSync } from 'node:fs';
 
 import staticFiles from '@fastify/static';
-import { mediaRoutes } from '@punnet/domain/media';
+import { getMediaFileName, MEDIA_FILE_PREFIX, mediaRoutes } from '@punnet/domain/media';
 
 import type { Feature } from '../platform/feature';
 import { createNotFoundError } from '../platform/http/httpError';
-import { getMediaFileName, MEDIA_FILE_PREFIX } from '../platform/media/mediaPaths';
 import { hasMedia } from '../platform/media/mediaStore';
 import { renderVideoPlayerPage } from './videoPlayerPage';
 

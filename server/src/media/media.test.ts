@@ -1,9 +1,8 @@
-import { mediaRoutes } from '@punnet/domain/media';
+import { getImageSet, mediaRoutes } from '@punnet/domain/media';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
 import { setUpTestServer } from '../../test/testServer';
-import { getImageSet } from '../platform/media/mediaPaths';
 import { storeImage } from '../platform/media/mediaStore';
 
 const server = await setUpTestServer();

@@ -1,4 +1,4 @@
-import { getMediaFileName, MEDIA_FILE_PREFIX } from '../platform/media/mediaPaths';
+import { getMediaFileName, MEDIA_FILE_PREFIX } from '@punnet/domain/media';
 
 /** iOS opens a bare video URL full screen, so the web view loads this page to play it inline. */
 export function renderVideoPlayerPage(videoKey: string): string {

@@ -1,6 +1,7 @@
 import type { ListPage, ListQuery, LoggedChange } from '@punnet/domain/office';
 import { sql } from 'kysely';
 
+import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { selectListPage } from './listPages';
 
@@ -55,4 +56,15 @@ export async function listChanges(db: Database, query: ListQuery): Promise<ListP
     items: items.map(row => ({ ...row, createdAt: row.createdAt.toISOString() })),
     hasNextPage,
   };
+}
+
+export async function exportStaffChanges({ db }: ServerContext, memberId: string): Promise<object> {
+  const changesByStaff = await db
+    .selectFrom('staffChangeMember')
+    .innerJoin('staffChange', 'staffChange.id', 'staffChangeMember.changeId')
+    .select(['summary', 'reason', 'createdAt'])
+    .where('memberId', '=', memberId)
+    .orderBy('changeId')
+    .execute();
+  return { changesByStaff };
 }

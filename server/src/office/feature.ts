@@ -13,6 +13,7 @@ import { registerStaffAccountRoutes } from '../staff/staffRoutes';
 import { deleteExpiredStaffSessions } from '../staff/staffSessions';
 import { registerStoreStaffRoutes } from '../stores/staffRoutes';
 import { registerTillKeyStaffRoutes } from '../till/staffRoutes';
+import { exportStaffChanges } from './changeLog';
 import { createOfficeRouter } from './officeRouter';
 import { programmeRegistrations } from './programmeRoutes';
 import { registerReportRoutes } from './staffRoutes';
@@ -55,4 +56,5 @@ export const officeFeature: Feature = {
   },
   jobs: [sendStaffCodeJob],
   scheduledTasks: [{ name: 'delete-expired-staff-sessions', run: deleteExpiredStaffSessions }],
+  exportMemberData: exportStaffChanges,
 };

@@ -41,7 +41,7 @@ it('shows a change on another server process within 5 seconds', async () => {
     DATABASE_URL: databaseUrl,
     MEDIA_DIR: mediaDirectory,
   });
-  onTestFinished(otherProcess.stop);
+  onTestFinished(() => otherProcess.stop());
   async function fetchStoreName() {
     const { items } = await (await fetch(`${otherProcess.url}/stores`)).json();
     return items[0].name;
@@ -173,7 +173,13 @@ describe('the front page', () => {
   it('lists what an empty chain lacks', async () => {
     const codes = (await getOverview()).warnings.map(warning => warning.code);
 
-    expect(codes).toEqual(['noStores', 'noProducts', 'noDrawNextWeek', 'noPostcodes']);
+    expect(codes).toEqual([
+      'noStores',
+      'noProducts',
+      'noDrawNextWeek',
+      'noQuizNextWeek',
+      'noPostcodes',
+    ]);
   });
 
   it('names the stores without offers next Monday', async () => {

@@ -49,7 +49,7 @@ export async function listWarnings(context: ServerContext, role: StaffRole): Pro
   // A draw that closes early in the week is the end of the previous week's.
   const nextMidweek = getInstantAt(addDays(nextMonday, 3), '12:00', settings.chain.timeZone);
   const nextDrawQuery = sql`
-    select from draw where kind = 'weekly' and ${nextMidweek} between opens_at and closes_at`;
+    select id from draw where kind = 'weekly' and ${nextMidweek} between opens_at and closes_at`;
   const tillKeyQuery = sql`select from till_key where store_id = store.id`;
 
   return [
@@ -58,6 +58,11 @@ export async function listWarnings(context: ServerContext, role: StaffRole): Pro
     await checkStores(db, 'noOffersToday', buildStoreOffersQuery(today)),
     await checkStores(db, 'noOffersNextMonday', buildStoreOffersQuery(nextMonday)),
     await checkChain(db, 'noDrawNextWeek', nextDrawQuery),
+    await checkChain(
+      db,
+      'noQuizNextWeek',
+      sql`select from quiz where draw_id in (${nextDrawQuery})`,
+    ),
     role === 'admin' ? await checkStores(db, 'noTillKey', tillKeyQuery) : [],
     await checkChain(db, 'noPostcodes', sql`select from postcode`),
   ].flat();

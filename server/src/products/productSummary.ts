@@ -1,6 +1,5 @@
+import { getImageSet } from '@punnet/domain/media';
 import type { ProductSummary } from '@punnet/domain/products';
-
-import { getImageSet } from '../platform/media/mediaPaths';
 
 /** The columns that `mapProductSummary` reads, for a query that joins the product table. */
 export const PRODUCT_SUMMARY_COLUMNS = [

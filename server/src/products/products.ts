@@ -1,3 +1,4 @@
+import { getImageSet } from '@punnet/domain/media';
 import type { Product } from '@punnet/domain/products';
 import { normalizeSearchText } from '@punnet/domain/search';
 import type { Selectable } from 'kysely';
@@ -7,7 +8,6 @@ import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import type { Product as ProductTable } from '../platform/database/schema.generated';
 import { createNotFoundError } from '../platform/http/httpError';
-import { getImageSet } from '../platform/media/mediaPaths';
 
 export function mapProductRow(row: Selectable<ProductTable>): Product {
   return { ...row, image: getImageSet(row.imageKey) };

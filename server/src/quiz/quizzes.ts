@@ -1,4 +1,5 @@
 import { addMilliseconds, getLocalDate, getWeekStart } from '@punnet/domain/calendar';
+import { getImageSet } from '@punnet/domain/media';
 import type { ProductSummary } from '@punnet/domain/products';
 import {
   type QuestionInput,
@@ -11,7 +12,6 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { createNotFoundError } from '../platform/http/httpError';
-import { getImageSet } from '../platform/media/mediaPaths';
 import { mapProductSummary, PRODUCT_SUMMARY_COLUMNS } from '../products/productSummary';
 
 /** Includes the correct answers, so it must never be sent to a member. */

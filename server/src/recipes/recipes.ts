@@ -1,3 +1,4 @@
+import { getImageSet } from '@punnet/domain/media';
 import type { Department } from '@punnet/domain/products';
 import type { Recipe } from '@punnet/domain/recipes';
 import { normalizeSearchText } from '@punnet/domain/search';
@@ -7,7 +8,6 @@ import sortBy from 'lodash/sortBy.js';
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { createNotFoundError } from '../platform/http/httpError';
-import { getImageSet } from '../platform/media/mediaPaths';
 
 /** For a recipe that links to no product. */
 const DEFAULT_DEPARTMENT: Department = 'grocery';

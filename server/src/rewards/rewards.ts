@@ -1,3 +1,4 @@
+import { getImageSet } from '@punnet/domain/media';
 import { getRewardStatus, type Reward, type RewardStatus } from '@punnet/domain/rewards';
 import { type Insertable, type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 
@@ -5,7 +6,6 @@ import type { Database } from '../platform/database/connection';
 import type { DB, Reward as RewardTable } from '../platform/database/schema.generated';
 import { createNotFoundError } from '../platform/http/httpError';
 import { createPage, type Page, PAGE_QUERY_LIMIT } from '../platform/http/paging';
-import { getImageSet } from '../platform/media/mediaPaths';
 
 export type NewReward = Omit<Insertable<RewardTable>, 'usedAt' | 'saleId'>;
 

@@ -31,6 +31,7 @@ function getWarningTexts(weekStart: string): Record<Warning['code'], WarningText
       path: getOffersPath(addDays(weekStart, 7)),
     },
     noDrawNextWeek: { problem: 'No draw next week', action: 'Plan a draw', path: '/draws' },
+    noQuizNextWeek: { problem: 'No quiz next week', action: 'Write a quiz', path: '/quizzes' },
     noTillKey: { problem: 'No till key', action: 'Create a key', path: '/till-keys' },
     noPostcodes: {
       problem: 'No postcodes, which shoppers need to find the nearest store',

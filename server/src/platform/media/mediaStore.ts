@@ -3,11 +3,15 @@ import { existsSync } from 'node:fs';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { IMAGE_SIZES, type ImageSize } from '@punnet/domain/media';
+import {
+  getImageFileName,
+  getMediaFileName,
+  IMAGE_SIZES,
+  type ImageSize,
+} from '@punnet/domain/media';
 import sharp from 'sharp';
 
 import { HttpError } from '../http/httpError';
-import { getImageFileName, getMediaFileName } from './mediaPaths';
 
 // The largest comes last, since its file marks the picture as complete.
 const RENDITION_ORDER: ImageSize[] = ['small', 'medium', 'large'];
