@@ -13,7 +13,8 @@ create table recipe (
   minutes integer not null check (minutes > 0),
   -- Empty for a recipe that suits the whole year.
   season_months integer[] not null,
-  image_key text
+  image_key text,
+  is_archived boolean not null default false
 );
 
 create table recipe_allergen (

@@ -50,6 +50,8 @@ export const recipeInputSchema = z
     seasonMonths: z.array(z.int().min(1).max(12)).max(12).overwrite(uniq).default([]),
     allergens: z.array(allergenSchema).max(ALLERGENS.length).overwrite(uniq),
     imageKey: imageKeySchema.nullable().default(null),
+    /** Hides the recipe from the app. An update without it keeps the stored value. */
+    isArchived: z.boolean().optional(),
     ingredients: z
       .array(ingredientInputSchema)
       .min(1, 'Add an ingredient.')

@@ -1,4 +1,17 @@
-import type { OfficeRouter } from './officeRouter';
+import { registerDrawStaffRoutes } from '../draws/staffRoutes';
+import { registerGameStaffRoutes } from '../game/staffRoutes';
+import { registerGiftStaffRoutes } from '../gifts/staffRoutes';
+import { registerMemberActionRoutes } from '../members/staffActions';
+import { registerMemberStaffRoutes } from '../members/staffRoutes';
+import { registerQuizStaffRoutes } from '../quiz/staffRoutes';
+import { registerRecipeStaffRoutes } from '../recipes/staffRoutes';
 
-/** Each registers the staff routes of recipes, draws, quizzes, the game, gifts or members. */
-export const programmeRegistrations: ((office: OfficeRouter) => void)[] = [];
+export const programmeRegistrations = [
+  registerDrawStaffRoutes,
+  registerGameStaffRoutes,
+  registerGiftStaffRoutes,
+  registerMemberActionRoutes,
+  registerMemberStaffRoutes,
+  registerQuizStaffRoutes,
+  registerRecipeStaffRoutes,
+];

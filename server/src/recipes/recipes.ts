@@ -12,8 +12,15 @@ import { createNotFoundError } from '../platform/http/httpError';
 /** For a recipe that links to no product. */
 const DEFAULT_DEPARTMENT: Department = 'grocery';
 
+export interface RecipeRecord extends Recipe {
+  isArchived: boolean;
+}
+
 // One statement, so that a concurrent update never pairs old steps with new ingredients.
-async function selectRecipes(db: Database): Promise<Recipe[]> {
+export async function selectRecipes(
+  db: Database,
+  filter: Partial<Pick<RecipeRecord, 'id' | 'course' | 'isArchived'>>,
+): Promise<RecipeRecord[]> {
   const rows = await db
     .selectFrom('recipe')
     .selectAll()
@@ -41,6 +48,7 @@ async function selectRecipes(db: Database): Promise<Recipe[]> {
           .orderBy('position'),
       ).as('steps'),
     ])
+    .where(builder => builder.and(filter))
     .execute();
 
   return rows.map(row => ({
@@ -56,7 +64,11 @@ async function selectRecipes(db: Database): Promise<Recipe[]> {
 /** By title, whatever the database's collation. */
 export function listRecipes({ db, contentCache }: ServerContext): Promise<Recipe[]> {
   return contentCache.getOrLoad('recipes', async () =>
-    sortBy(await selectRecipes(db), recipe => normalizeSearchText(recipe.title), 'id'),
+    sortBy(
+      await selectRecipes(db, { isArchived: false }),
+      recipe => normalizeSearchText(recipe.title),
+      'id',
+    ),
   );
 }
 

@@ -1,4 +1,9 @@
-import type { Route } from '../../api';
-
-/** The back office's routes for recipes, draws, quizzes, the game, gifts and members. */
-export const programmeRouteGroups: Record<string, Route>[] = [];
+export * from './draws';
+export * from './game';
+export * from './gifts';
+export * from './memberActions';
+export * from './members';
+export * from './quizzes';
+export * from './recipeForm';
+export * from './recipes';
+export * from './routeGroups';

@@ -1,0 +1,6 @@
+import type { DrawKind } from '@punnet/domain/draws';
+
+export const DRAW_KIND_LABELS: Record<DrawKind, string> = {
+  weekly: 'Weekly draw',
+  basket: 'Basket contest',
+};
