@@ -18,6 +18,18 @@ export default defineConfig({
           hookTimeout: 60_000,
         },
       },
+      {
+        test: {
+          name: 'faults',
+          include: ['test/faults/*.test.ts'],
+          globalSetup: 'server/test/globalSetup.ts',
+          // Last, because the load that these tests make would slow the others towards a timeout.
+          sequence: { groupOrder: 1 },
+          testTimeout: 300_000,
+          hookTimeout: 120_000,
+          expect: { poll: { timeout: 120_000, interval: 100 } },
+        },
+      },
     ],
   },
 });
