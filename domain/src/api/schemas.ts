@@ -10,6 +10,16 @@ export const timestampSchema = z.iso
   .datetime({ offset: true })
   .regex(/^2/, 'Use a year from 2000 to 2999.');
 
+/** A timestamp that a client sends. It is stored and returned in UTC, where its year may differ. */
+export const timestampInputSchema = timestampSchema
+  .regex(/(Z|[+-](0\d|1[0-4]):\d\d)$/, 'Use a UTC offset of at most 14 hours.')
+  .refine(
+    timestamp =>
+      Date.parse(timestamp) >= Date.parse('2000-01-01') &&
+      Date.parse(timestamp) < Date.parse('2999-12-31'),
+    'Use a year from 2000 to 2999, in UTC.',
+  );
+
 export const MAX_CENTS = 100_000_000;
 export const centsSchema = z.int().min(0).max(MAX_CENTS);
 

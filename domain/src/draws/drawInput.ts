@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { centsSchema, createTextSchema, timestampSchema } from '../api';
+import { centsSchema, createTextSchema, timestampInputSchema } from '../api';
 import { imageKeySchema } from '../media';
 import {
   basketProductIdsSchema,
@@ -16,8 +16,8 @@ export const drawInputSchema = z
     prize: createTextSchema(80).min(1, 'Name the prize.'),
     description: createTextSchema(500),
     imageKey: imageKeySchema.nullable(),
-    opensAt: timestampSchema,
-    closesAt: timestampSchema,
+    opensAt: timestampInputSchema,
+    closesAt: timestampInputSchema,
     winnerCount: z.int().min(1).max(MAX_WINNER_COUNT),
     minimumAge: z.int().min(1).max(99),
     promoter: createTextSchema(200).min(1, 'Name the promoter.'),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, timestampSchema } from '../api';
+import { createTextSchema, idSchema, timestampInputSchema, timestampSchema } from '../api';
 
 export const MAX_ITEM_TEXT_LENGTH = 120;
 const MAX_ITEM_QTY_LENGTH = 120;
@@ -31,6 +31,7 @@ export type ListItem = z.infer<typeof listItemSchema>;
 /** An item as a client sends it. One that omits `productId` leaves the stored link alone. */
 export const sentListItemSchema = listItemSchema.extend({
   productId: lowerCaseIdSchema.nullish(),
+  updatedAt: timestampInputSchema,
 });
 export type SentListItem = z.infer<typeof sentListItemSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, MAX_CENTS, timestampSchema } from '../api';
+import { createTextSchema, idSchema, MAX_CENTS, timestampInputSchema } from '../api';
 import { cardNumberSchema } from '../card';
 import { lineKindSchema } from '../receipts';
 
@@ -29,7 +29,7 @@ export type TillLine = z.infer<typeof tillLineSchema>;
 export const tillReceiptSchema = z.object({
   reference: saleReferenceSchema,
   cardNumber: cardNumberSchema,
-  purchasedAt: timestampSchema,
+  purchasedAt: timestampInputSchema,
   totalCents: signedCentsSchema,
   lines: z.array(tillLineSchema).min(1).max(MAX_LINE_COUNT),
 });
