@@ -1,5 +1,7 @@
 import { connectDatabase, type Database } from '@punnet/server/platform/database/connection';
 import { createTemporaryDatabase, dropDatabase } from '@punnet/server/test/databases';
+// Declares the values that `inject` provides.
+import type {} from '@punnet/server/test/globalSetup';
 import { type ServerProcess, startServerProcess } from '@punnet/server/test/serverProcess';
 import { type SmtpInbox, startSmtpInbox } from '@punnet/server/test/smtpInbox';
 import { TEST_ENVIRONMENT } from '@punnet/server/test/testServer';

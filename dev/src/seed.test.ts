@@ -1,0 +1,57 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { resolveProjectPath } from '@punnet/server/platform/paths';
+import { createTestMember, createTestStore } from '@punnet/server/test/factories';
+import { setUpTestServer } from '@punnet/server/test/testServer';
+import { sql } from 'kysely';
+import { beforeEach, expect, it } from 'vitest';
+
+import { openDemoDatabase } from './server/demoDatabase';
+
+const REFUSAL = { code: 1, stderr: expect.stringContaining('content that is not the demo') };
+
+const server = await setUpTestServer();
+const { databaseUrl } = server.context.settings;
+
+beforeEach(async () => {
+  await sql`drop schema if exists demo cascade`.execute(server.db);
+});
+
+function runSeed() {
+  return promisify(execFile)(process.execPath, ['--import', 'tsx', 'dev/src/seed.ts'], {
+    cwd: resolveProjectPath(),
+    // The browser and fault tests reuse the pictures in this directory.
+    env: { DATABASE_URL: databaseUrl, MEDIA_DIR: '.cache/media' },
+  });
+}
+
+function selectRows(tableName) {
+  return server.db.selectFrom(tableName).selectAll().execute();
+}
+
+it('loads content, and no member, staff or till key', { timeout: 180_000 }, async () => {
+  await runSeed();
+
+  expect(await selectRows('offer')).not.toEqual([]);
+  expect(await selectRows('member')).toEqual([]);
+  expect(await selectRows('staff')).toEqual([]);
+  expect(await selectRows('tillKey')).toEqual([]);
+});
+
+it('refuses a database that holds a member', async () => {
+  await createTestMember(server);
+
+  await expect(runSeed()).rejects.toMatchObject(REFUSAL);
+
+  expect(await selectRows('product')).toEqual([]);
+});
+
+it('refuses a demo database to which an editor has added a store', async () => {
+  await (await openDemoDatabase(databaseUrl)).destroy();
+  await createTestStore(server);
+
+  await expect(runSeed()).rejects.toMatchObject(REFUSAL);
+
+  expect(await selectRows('product')).toEqual([]);
+});
