@@ -1,0 +1,78 @@
+import { SECOND_MS } from '@punnet/domain/calendar';
+import { type Answer, type QuizAttempt, quizRoutes } from '@punnet/domain/quiz';
+import { rewardRoutes } from '@punnet/domain/rewards';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useInvalidateDraws } from '../../features/draws/useDraws';
+import { ApiError } from '../../libs/apiError';
+import { useApiCache } from '../../services/apiQueries';
+import { useRuntime } from '../../services/runtime';
+
+const RETRY_DELAY_MS = SECOND_MS;
+
+type AttemptMutation<Input = void> = UseMutationResult<QuizAttempt, Error, Input>;
+
+export function isRetryable(error: unknown): boolean {
+  return error instanceof ApiError && error.kind !== 'refused';
+}
+
+function useAttemptMutation<Input = void>(
+  mutationFn: (input: Input) => Promise<QuizAttempt>,
+): AttemptMutation<Input> {
+  const apiCache = useApiCache();
+  const invalidateDraws = useInvalidateDraws();
+  return useMutation({
+    mutationFn,
+    onSuccess(attempt) {
+      apiCache.setData(quizRoutes.getQuizAttempt, { params: { id: attempt.quizId } }, { attempt });
+      if (attempt.entry) {
+        void invalidateDraws();
+      }
+      if (attempt.rewardId) {
+        void apiCache.invalidate(rewardRoutes.listRewards);
+      }
+    },
+    // If only the response was lost, a question's timer may already be running.
+    onError: () => void apiCache.invalidate(quizRoutes.getQuizAttempt),
+  });
+}
+
+export function useStartAttempt(quizId: string): AttemptMutation {
+  const { api } = useRuntime();
+  const params = { id: quizId };
+  return useAttemptMutation(() => api.call(quizRoutes.startQuizAttempt, { params }));
+}
+
+/** Never retries, since that could start a timer after the member has put the phone away. */
+export function useOpenQuestion(quizId: string): AttemptMutation<{ questionIndex: number }> {
+  const { api } = useRuntime();
+  const params = { id: quizId };
+  return useAttemptMutation(body => api.call(quizRoutes.openQuizQuestion, { params, body }));
+}
+
+/** Resends the same answer, while mounted, until the server accepts or refuses it. */
+export function useAnswerQuestion(quizId: string): AttemptMutation<Answer> {
+  const { api } = useRuntime();
+  const params = { id: quizId };
+  const mutation = useAttemptMutation((body: Answer) =>
+    api.call(quizRoutes.answerQuizQuestion, { params, body }),
+  );
+
+  const { error, variables: answer, mutate } = mutation;
+  useEffect(() => {
+    if (!answer || !isRetryable(error)) {
+      return;
+    }
+    const timer = setTimeout(() => mutate(answer), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [error, answer, mutate]);
+
+  return mutation;
+}
+
+export function useFinishAttempt(quizId: string): AttemptMutation {
+  const { api } = useRuntime();
+  const params = { id: quizId };
+  return useAttemptMutation(() => api.call(quizRoutes.finishQuizAttempt, { params }));
+}
