@@ -17,7 +17,7 @@ test('5. eight correct answers show 8/10 and enter the draw', async ({ phone, se
     .where('drawId', '=', getDemoDrawId('weekly', '2027-01-04'))
     .execute();
   expect(entries).toMatchObject([{ source: 'quiz' }]);
-  await expect(phone.getText(`Entered · Ticket ${entries[0].ticketCode}`)).toBeVisible();
+  await expect(phone.getText(`Entered · ${entries[0].ticketCode}`)).toBeVisible();
 });
 
 test('the quiz continues when every response to a write is lost', async ({ phone }) => {

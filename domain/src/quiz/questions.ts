@@ -1,4 +1,4 @@
-import type { ClosedQuestion, OpenQuestion } from './schemas';
+import type { ClosedQuestion, OpenQuestion, QuizAttempt } from './schemas';
 
 export type Verdict = 'correct' | 'wrong' | 'unanswered';
 
@@ -11,4 +11,9 @@ export function getVerdict({ choiceIndex, correctIndex }: ClosedQuestion): Verdi
     return 'unanswered';
   }
   return choiceIndex === correctIndex ? 'correct' : 'wrong';
+}
+
+/** Opening a question and closing it are one step each, so the count orders an attempt's states. */
+export function countAttemptSteps({ closedQuestions, openQuestion }: QuizAttempt): number {
+  return 2 * closedQuestions.length + (openQuestion ? 1 : 0);
 }

@@ -1,8 +1,10 @@
 import { type Quiz, type QuizAttempt, quizRoutes } from '@punnet/domain/quiz';
+import { useEffect } from 'react';
 
 import type { Loadable } from '../../components/QueryView';
 import { useApiQuery } from '../../services/apiQueries';
 import { useMember } from '../../services/useMember';
+import { useServerTime } from '../../services/useServerTime';
 
 export interface CurrentQuiz {
   quiz: Quiz | null;
@@ -10,8 +12,10 @@ export interface CurrentQuiz {
   attempt: QuizAttempt | null;
 }
 
+/** Refetched each minute while the cached quiz belongs to a closed draw. */
 export function useCurrentQuiz(): Loadable<CurrentQuiz> {
   const member = useMember();
+  const now = useServerTime();
   const quizQuery = useApiQuery(quizRoutes.getCurrentQuiz, {});
   const quiz = quizQuery.data?.quiz ?? null;
   const attemptQuery = useApiQuery(
@@ -19,6 +23,14 @@ export function useCurrentQuiz(): Loadable<CurrentQuiz> {
     { params: { id: quiz?.id ?? '' } },
     { enabled: quiz !== null },
   );
+
+  const { refetch: refetchQuiz } = quizQuery;
+  const hasClosed = quiz !== null && now > Date.parse(quiz.draw.closesAt);
+  useEffect(() => {
+    if (hasClosed) {
+      void refetchQuiz();
+    }
+  }, [hasClosed, refetchQuiz, now]);
 
   if (!member || !quiz) {
     const { data, error, refetch } = quizQuery;

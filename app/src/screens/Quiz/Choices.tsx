@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../libs/theme';
 import { ScaleIn } from './ScaleIn';
+import { useIsCompactLayout } from './useIsCompactLayout';
 import { verdictStyles } from './verdicts';
 
 const CHOICE_LETTERS = 'ABCD';
@@ -99,16 +100,17 @@ function getClosedState({ correctIndex, choiceIndex }: ClosedQuestion, index: nu
   return index === choiceIndex ? 'wrong' : 'idle';
 }
 
+/** A compact layout keeps only the member's choice and the correct one, so that both are in view. */
 export function ClosedChoices({ question }: { question: ClosedQuestion }): ReactNode {
+  const isCompact = useIsCompactLayout();
+  const buttons = question.choices
+    .map((choice, index) => ({ choice, index, state: getClosedState(question, index) }))
+    .filter(({ state }) => !isCompact || state !== 'idle');
+
   return (
     <Column gap="sm">
-      {question.choices.map((choice, index) => (
-        <ChoiceButton
-          key={choice}
-          choice={choice}
-          index={index}
-          state={getClosedState(question, index)}
-        />
+      {buttons.map(button => (
+        <ChoiceButton key={button.choice} {...button} />
       ))}
     </Column>
   );

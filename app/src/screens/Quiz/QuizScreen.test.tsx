@@ -96,6 +96,24 @@ it('resends an answer that did not get through', async () => {
   expect(await screen.findByText('That’s right!')).toBeOnTheScreen();
 });
 
+it('ignores a delayed response once another phone has opened the next question', async () => {
+  let sendResponse;
+  handleAnswer.mockReturnValueOnce(new Promise(resolve => (sendResponse = resolve)));
+  await startQuiz();
+  await pressButton('Ewe');
+  const nextQuestion = { ...attempt.openQuestion, index: 1, text: 'Which cave?' };
+  const delayedResponse = closeQuestion({ body: { choiceIndex: 1 } });
+  attempt = { ...delayedResponse, openQuestion: nextQuestion };
+  act(() => phone.device.setState({ isForeground: false }));
+  act(() => phone.device.setState({ isForeground: true }));
+  await screen.findByText('Which cave?');
+
+  sendResponse(delayedResponse);
+  await advanceTimers(SECOND_MS);
+
+  expect(screen.getByText('Which cave?')).toBeOnTheScreen();
+});
+
 it('keeps the question open when the app briefly loses the foreground', async () => {
   await startQuiz();
 

@@ -1,7 +1,8 @@
+import type { RouteResponse } from '@punnet/domain/api';
 import { SECOND_MS } from '@punnet/domain/calendar';
-import { type Answer, type QuizAttempt, quizRoutes } from '@punnet/domain/quiz';
+import { type Answer, countAttemptSteps, type QuizAttempt, quizRoutes } from '@punnet/domain/quiz';
 import { rewardRoutes } from '@punnet/domain/rewards';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useInvalidateDraws } from '../../features/draws/useDraws';
@@ -11,6 +12,7 @@ import { useRuntime } from '../../services/runtime';
 
 const RETRY_DELAY_MS = SECOND_MS;
 
+type AttemptQueryData = RouteResponse<typeof quizRoutes.getQuizAttempt>;
 type AttemptMutation<Input = void> = UseMutationResult<QuizAttempt, Error, Input>;
 
 export function isRetryable(error: unknown): boolean {
@@ -21,11 +23,19 @@ function useAttemptMutation<Input = void>(
   mutationFn: (input: Input) => Promise<QuizAttempt>,
 ): AttemptMutation<Input> {
   const apiCache = useApiCache();
+  const queryClient = useQueryClient();
   const invalidateDraws = useInvalidateDraws();
   return useMutation({
     mutationFn,
     onSuccess(attempt) {
-      apiCache.setData(quizRoutes.getQuizAttempt, { params: { id: attempt.quizId } }, { attempt });
+      const input = { params: { id: attempt.quizId } };
+      const { queryKey } = apiCache.getQueryOptions(quizRoutes.getQuizAttempt, input);
+      const cachedAttempt = queryClient.getQueryData<AttemptQueryData>(queryKey)?.attempt;
+      // A delayed response must not hide a later question whose timer is running.
+      if (cachedAttempt && countAttemptSteps(attempt) < countAttemptSteps(cachedAttempt)) {
+        return;
+      }
+      apiCache.setData(quizRoutes.getQuizAttempt, input, { attempt });
       if (attempt.entry) {
         void invalidateDraws();
       }

@@ -68,7 +68,7 @@ export const quiz = {
       manual: 'You had already entered the draw, so you keep that one entry.',
       none: 'The draw closed before your entry could be added.',
     },
-    ticket: 'Entered · Ticket {{ticketCode}}',
+    ticket: 'Entered · {{ticketCode}}',
     closes: 'Closes {{date}}',
     rewardEyebrow: 'Added to your rewards',
     rewardDetail: 'Applied automatically at checkout',
