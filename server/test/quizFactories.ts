@@ -13,7 +13,6 @@ import { createQuiz } from '../src/quiz/quizWrites';
 import type { Server } from '../src/server';
 import { createTestDraw } from './drawFactories';
 import { createTestMember, createTestProduct, type TestMember } from './factories';
-import type { TestResponse } from './testClient';
 
 async function createTestQuestion(server: Server, index: number): Promise<QuestionInput> {
   const product = await createTestProduct(server, { name: `Product ${index}` });
@@ -41,7 +40,7 @@ export async function createTestQuiz(
   return { ...input, id: await createQuiz(server.context.db, input) };
 }
 
-type AttemptResponse = Promise<TestResponse<typeof quizRoutes.startQuizAttempt>>;
+type AttemptResponse = Promise<{ status: number; body: QuizAttempt }>;
 
 /** A member, with one call for each route of their attempt. */
 export interface TestPlayer extends TestMember {

@@ -6,7 +6,7 @@ import { QUESTION_COUNT } from './schemas';
 export const QUESTION_DURATION_SECONDS = 20;
 export const QUESTION_DURATION_MS = QUESTION_DURATION_SECONDS * SECOND_MS;
 /** How long after a question's deadline its answer is still accepted. */
-export const NETWORK_GRACE_MS = 3 * SECOND_MS;
+const NETWORK_GRACE_MS = 3 * SECOND_MS;
 /** An attempt ends this long after its latest question was opened. */
 export const IDLE_TIMEOUT_MS = 30 * MINUTE_MS;
 /** Covers every question at its full duration, with a pause after each. */

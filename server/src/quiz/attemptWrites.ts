@@ -43,10 +43,10 @@ async function adoptExistingAttempt(
 ): Promise<boolean> {
   const { numUpdatedRows } = await transaction
     .updateTable('quizAttempt')
-    .set(({ eb, ref }) => ({
+    .set(eb => ({
       memberId,
       // The reward stays with the deleted account.
-      rewardId: eb.case().when('memberId', '=', memberId).then(ref('rewardId')).end(),
+      rewardId: eb.case().when('memberId', '=', memberId).then(eb.ref('rewardId')).end(),
     }))
     .where('quizId', '=', quizId)
     .where('participantId', '=', participantId)
