@@ -1,12 +1,17 @@
 import { authRoutes } from '@punnet/domain/auth';
 import { DAY_MS } from '@punnet/domain/calendar';
 import { cardRoutes } from '@punnet/domain/card';
+import { gameRoutes } from '@punnet/domain/game';
 import { memberRoutes } from '@punnet/domain/members';
 import { privacyRoutes, PURGE_DEADLINE_DAYS } from '@punnet/domain/privacy';
 import { productRoutes } from '@punnet/domain/products';
+import { quizRoutes } from '@punnet/domain/quiz';
 import { tillRoutes } from '@punnet/domain/till';
 import { authenticateMember } from '@punnet/server/auth/sessions';
 import { replaceCard } from '@punnet/server/card/cards';
+import { getChainDate } from '@punnet/server/chain/chainDate';
+import { createGiftCampaign } from '@punnet/server/gifts/campaignWrites';
+import { recordChange } from '@punnet/server/office/changeLog';
 import { createTestTill } from '@punnet/server/test/factories';
 import { findTablesContaining, listPurgeForeignKeys } from '@punnet/server/test/memberData';
 import { createTestClient } from '@punnet/server/test/testClient';
@@ -33,9 +38,36 @@ async function runDueWork() {
   await server.waitForJobs();
 }
 
+function createGiftForToday() {
+  return createGiftCampaign(server.context, server.db, {
+    name: 'Epiphany gift',
+    trigger: 'date',
+    isActive: true,
+    startsOn: getChainDate(server.context),
+    endsOn: null,
+    rewardTitle: 'A galette',
+    rewardKind: 'gift',
+    valueCents: null,
+    validityDays: 7,
+    imageKey: null,
+  });
+}
+
+function recordCardReplacement(member) {
+  return recordChange(
+    server.db,
+    {
+      summary: 'Replaced a card',
+      member: { id: member.id, reason: `${member.firstName} lost it` },
+    },
+    { staffEmail: 'admin@example.com', resource: 'members', createdAt: server.clock.now() },
+  );
+}
+
 /** Adds the rows that the demo does not give its member. Returns the new card number. */
 async function addRemainingActivity(member) {
   const newCardNumber = await replaceCard(server.db, member.cardId);
+  await recordCardReplacement(member);
   const { token } = (await member.call(cardRoutes.refreshToken)).body;
   const till = await createTestTill(server);
   await till.call(tillRoutes.validateCard, { body: { token } });
@@ -44,6 +76,10 @@ async function addRemainingActivity(member) {
     params: { id: product.id },
     body: { isFavourite: true },
   });
+  const { quiz } = (await member.call(quizRoutes.getCurrentQuiz)).body;
+  await member.call(quizRoutes.startQuizAttempt, { params: { id: quiz.id } });
+  await member.call(gameRoutes.createSession);
+  await createGiftForToday();
   await server.guest.call(authRoutes.requestCode, { body: { email: member.email } });
   await member.call(memberRoutes.updateAccount, { body: { marketingConsent: true } });
   await runDueWork();
