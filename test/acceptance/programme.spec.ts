@@ -9,10 +9,7 @@ import { createTestDraw } from '@punnet/server/test/drawFactories';
 import { createTestQuiz } from '@punnet/server/test/quizFactories';
 
 import { expect, test } from '../support/office';
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { clickButton, openMenuItem } from '../support/officeActions';
 
 async function pickProduct(office, input, name) {
   await input.fill(name);
@@ -20,7 +17,7 @@ async function pickProduct(office, input, name) {
 }
 
 async function saveForm(office, listTitle) {
-  await getButton(office, 'Save').click();
+  await clickButton(office, 'Save');
   await expect(office.getByRole('heading', { name: listTitle, exact: true })).toBeVisible();
 }
 
@@ -32,7 +29,7 @@ test('a step keeps its ingredient, timer and video when a row is removed', async
   await office.getByLabel('Title').fill('Buttered leeks');
   const ingredients = office.getByRole('region', { name: 'Ingredients' });
   await ingredients.getByRole('textbox', { name: 'Ingredient' }).fill('margarine');
-  await getButton(office, 'Add an ingredient').click();
+  await clickButton(office, 'Add an ingredient');
   await ingredients.getByRole('textbox', { name: 'Ingredient' }).nth(1).fill('leeks');
   await pickProduct(office, ingredients.getByRole('combobox').nth(1), 'Leeks');
   const steps = office.getByRole('region', { name: 'Steps' });
@@ -43,9 +40,9 @@ test('a step keeps its ingredient, timer and video when a row is removed', async
   await steps
     .locator('[type=file]')
     .setInputFiles(resolveProjectPath('dev/videos/simmer-rice.mp4'));
-  await expect(getButton(steps, 'Replace video')).toBeVisible();
+  await expect(steps.getByRole('button', { name: 'Replace video' })).toBeVisible();
 
-  await getButton(ingredients, 'Remove').first().click();
+  await ingredients.getByRole('button', { name: 'Remove' }).first().click();
   await saveForm(office, 'Recipes');
 
   const recipes = await listRecipes(server.context);
@@ -64,7 +61,7 @@ test('a scheduled draw becomes a contest once its house basket fits', async ({
   await office.getByLabel('Basket contest').check();
   await office.getByLabel('Highest value').fill('1');
   await pickProduct(office, office.getByRole('combobox', { name: 'House basket' }), 'Clementines');
-  await getButton(office, 'Save').click();
+  await clickButton(office, 'Save');
   await expect(office.getByRole('region', { name: 'Basket' })).toContainText('worth more than');
 
   await office.getByLabel('Highest value').fill('45,50');
@@ -109,10 +106,10 @@ test('an editor corrects a quiz and removes its voucher', async ({ office, serve
 test('a reward is given once when its response is lost and the admin retries', async ({
   office,
 }) => {
-  await office.getByRole('link', { name: 'Members', exact: true }).click();
+  await openMenuItem(office, 'Members');
   await office.getByLabel('Card number or e-mail').fill(DEMO_MEMBER_EMAIL);
   await office.getByRole('link', { name: 'Camille' }).click();
-  await getButton(office, 'Give a reward').click();
+  await clickButton(office, 'Give a reward');
   const dialog = office.getByRole('dialog');
   await dialog.getByLabel('What the member gets').fill('With our apologies');
   await dialog.getByLabel('Value').fill('7,50');
@@ -125,10 +122,10 @@ test('a reward is given once when its response is lost and the admin retries', a
     },
     { times: 1 },
   );
-  await getButton(dialog, 'Give a reward').click();
+  await dialog.getByRole('button', { name: 'Give a reward' }).click();
   await expect(office.getByText('We couldn’t reach the server')).toBeVisible();
 
-  await getButton(dialog, 'Give a reward').dblclick();
+  await dialog.getByRole('button', { name: 'Give a reward' }).dblclick();
 
   await office.getByRole('tab', { name: 'Rewards' }).click();
   await expect(office.getByRole('row', { name: 'With our apologies €7.50' })).toHaveCount(1);

@@ -18,6 +18,7 @@ import { MemberList } from './members/MemberList';
 import { MemberPage } from './members/MemberPage';
 import { QuizForm } from './quizzes/QuizForm';
 import { QuizList } from './quizzes/QuizList';
+import { QuizPage } from './quizzes/QuizPage';
 import { RecipeForm } from './recipes/RecipeForm';
 import { RecipeList } from './recipes/RecipeList';
 
@@ -53,7 +54,7 @@ export const programmeSections: Section[] = [
         access: 'editor',
         list: QuizList,
         create: QuizForm,
-        edit: QuizForm,
+        edit: QuizPage,
       },
       { name: 'game', label: 'Game', icon: CasinoOutlined, access: 'editor', list: GamePage },
       {

@@ -24,11 +24,13 @@ function selectMembers(db: Database): SelectQueryBuilder<DB, 'member' | 'card', 
     .selectFrom('member')
     .innerJoin('card', 'card.memberId', 'member.id')
     .select(['member.id', 'firstName', 'email', 'createdAt'])
-    .select(({ ref, selectFrom }) => [
-      jsonBuildObject({ number: ref('number'), points: ref('points'), status: ref('status') }).as(
-        'card',
-      ),
-      selectFrom('store').select('name').whereRef('id', '=', 'favouriteStoreId').as('storeName'),
+    .select(eb => [
+      jsonBuildObject({
+        number: eb.ref('number'),
+        points: eb.ref('points'),
+        status: eb.ref('status'),
+      }).as('card'),
+      eb.selectFrom('store').select('name').whereRef('id', '=', 'favouriteStoreId').as('storeName'),
     ])
     .where('deletionRequestedAt', 'is', null);
 }

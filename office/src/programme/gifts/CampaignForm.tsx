@@ -1,3 +1,4 @@
+import { addDays, getWeekStart } from '@punnet/domain/calendar';
 import { type GiftCampaignInput, giftCampaignInputSchema } from '@punnet/domain/gifts';
 import type { ReactNode } from 'react';
 import { BooleanInput, DateInput, RadioButtonGroupInput, TextInput } from 'react-admin';
@@ -49,12 +50,13 @@ function ScheduleInputs(): ReactNode {
 }
 
 export function CampaignForm(): ReactNode {
-  const { today } = useSession();
+  // Not today, because a gift to everyone on today's date is given at once.
+  const nextMonday = addDays(getWeekStart(useSession().today), 7);
   return (
     <FormPage
       noun="gift campaign"
       schema={formSchema}
-      defaultValues={{ ...DEFAULT_VALUES, startsOn: today }}
+      defaultValues={{ ...DEFAULT_VALUES, startsOn: nextMonday }}
       deleteWarning="A campaign that has given a gift can’t be deleted. Switch it off instead."
     >
       <FormSection title="Campaign">

@@ -66,7 +66,7 @@ export function CampaignList(): ReactNode {
         <Column source="startsOn" label="Dates" render={describeDates} />
         <Column
           label="Value"
-          render={({ valueCents }) => valueCents && <Money cents={valueCents} />}
+          render={({ valueCents }) => (valueCents ? <Money cents={valueCents} /> : 'Gift')}
         />
         <Column
           label="Status"

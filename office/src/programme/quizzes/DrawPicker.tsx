@@ -9,7 +9,7 @@ import { useRouteQuery } from '../../api/hooks';
 import { useSession } from '../../api/session';
 import { LoadState } from '../../components/LoadState';
 
-export function DrawPicker({ readOnly }: { readOnly: boolean }): ReactNode {
+export function DrawPicker(): ReactNode {
   const { timeZone } = useSession().chain;
   const quiz = useRecordContext<OfficeQuiz>();
   const { data, error, isFetchedAfterMount } = useRouteQuery(officeQuizRoutes.listAvailableDraws);
@@ -42,7 +42,6 @@ export function DrawPicker({ readOnly }: { readOnly: boolean }): ReactNode {
       }
       translateChoice={false}
       helperText="The quiz opens and closes with it."
-      readOnly={readOnly}
     />
   );
 }

@@ -9,10 +9,10 @@ import { FormSection } from '../../components/FormSection';
 import { ProductPicker } from '../../inputs/ProductPicker';
 import { useField } from '../../inputs/useField';
 
-function ChoicesInput({ source, readOnly }: { source: string; readOnly: boolean }): ReactNode {
+function ChoicesInput({ source }: { source: string }): ReactNode {
   const correctIndex = useField<number>(`${source}.correctIndex`);
   const choicesState = useFormContext().getFieldState(`${source}.choices`, useFormState());
-  const errorMessage = choicesState.error?.message ?? correctIndex.errorMessage;
+  const errorMessage = correctIndex.errorMessage ?? choicesState.error?.message;
 
   return (
     <>
@@ -27,7 +27,6 @@ function ChoicesInput({ source, readOnly }: { source: string; readOnly: boolean 
             <Radio
               value={index}
               color="success"
-              disabled={readOnly && index !== correctIndex.value}
               slotProps={{
                 input: { 'aria-label': `Answer ${index + 1} is right`, ref: correctIndex.inputRef },
               }}
@@ -37,7 +36,6 @@ function ChoicesInput({ source, readOnly }: { source: string; readOnly: boolean 
               source={`${source}.choices.${index}`}
               label={`Choice ${index + 1}`}
               helperText={false}
-              readOnly={readOnly}
             />
           </Stack>
         ))}
@@ -49,35 +47,22 @@ function ChoicesInput({ source, readOnly }: { source: string; readOnly: boolean 
   );
 }
 
-export function QuestionSection({
-  index,
-  readOnly,
-}: {
-  index: number;
-  readOnly: boolean;
-}): ReactNode {
+export function QuestionSection({ index }: { index: number }): ReactNode {
   const source = `questions.${index}`;
   return (
     <FormSection title={`Question ${index + 1}`}>
-      <TextInput
-        source={`${source}.text`}
-        label="Question"
-        helperText={false}
-        readOnly={readOnly}
-      />
-      <ChoicesInput source={source} readOnly={readOnly} />
+      <TextInput source={`${source}.text`} label="Question" helperText={false} />
+      <ChoicesInput source={source} />
       <TextInput
         source={`${source}.explanation`}
         label="Explanation"
         helperText="Shown with the right answer."
         multiline
-        readOnly={readOnly}
       />
       <ProductPicker
         source={`${source}.productId`}
         label="Product"
         helperText="What the question is about."
-        readOnly={readOnly}
       />
     </FormSection>
   );

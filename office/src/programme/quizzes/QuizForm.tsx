@@ -1,7 +1,5 @@
-import LockOutlined from '@mui/icons-material/LockOutlined';
-import { Alert } from '@mui/material';
-import type { OfficeQuiz } from '@punnet/domain/office';
 import {
+  CHOICE_COUNT,
   DEFAULT_PASS_SCORE,
   QUESTION_COUNT,
   type QuizInput,
@@ -10,7 +8,7 @@ import {
 import isNil from 'lodash/isNil.js';
 import times from 'lodash/times.js';
 import type { ReactNode } from 'react';
-import { NumberInput, TextInput, useRecordContext } from 'react-admin';
+import { NumberInput, TextInput } from 'react-admin';
 import { z } from 'zod';
 
 import { FormPage } from '../../components/FormPage';
@@ -22,6 +20,7 @@ import { QuestionSection } from './QuestionSection';
 const DEFAULT_VALUES = {
   passScore: DEFAULT_PASS_SCORE,
   reward: { valueCents: null, validityDays: 14 },
+  questions: times(QUESTION_COUNT, () => ({ choices: times(CHOICE_COUNT, () => '') })),
 };
 
 const formSchema = z.preprocess(
@@ -29,50 +28,34 @@ const formSchema = z.preprocess(
   quizInputSchema,
 );
 
-function QuizSections(): ReactNode {
-  const readOnly = useRecordContext<OfficeQuiz>()?.hasAttempts ?? false;
-  return (
-    <>
-      {readOnly && (
-        <Alert severity="info" icon={<LockOutlined color="secondary" />} sx={{ mb: 2 }}>
-          Members have played this quiz, so it can’t change.
-        </Alert>
-      )}
-      <FormSection title="Quiz" hint="You can change it until the first member plays.">
-        <TextInput source="title" readOnly={readOnly} />
-        <DrawPicker readOnly={readOnly} />
-        <FormRow>
-          <NumberInput
-            source="passScore"
-            label="Pass mark"
-            helperText={`Right answers out of ${QUESTION_COUNT}.`}
-            readOnly={readOnly}
-          />
-          <MoneyInput
-            source="reward.valueCents"
-            label="Voucher for a pass"
-            helperText="Optional."
-            readOnly={readOnly}
-          />
-          <NumberInput source="reward.validityDays" label="Valid for (days)" readOnly={readOnly} />
-        </FormRow>
-      </FormSection>
-      {times(QUESTION_COUNT, index => (
-        <QuestionSection key={index} index={index} readOnly={readOnly} />
-      ))}
-    </>
-  );
-}
-
 export function QuizForm(): ReactNode {
   return (
     <FormPage
       noun="quiz"
       schema={formSchema}
       defaultValues={DEFAULT_VALUES}
-      deleteWarning="Its draw stays. A quiz that members have played can’t be deleted."
+      deleteWarning="It leaves the app, and its draw stays."
     >
-      <QuizSections />
+      <FormSection title="Quiz" hint="You can change it until the first member plays.">
+        <TextInput source="title" />
+        <DrawPicker />
+        <FormRow>
+          <NumberInput
+            source="passScore"
+            label="Pass mark"
+            helperText={`Right answers out of ${QUESTION_COUNT}.`}
+          />
+          <MoneyInput
+            source="reward.valueCents"
+            label="Voucher for a pass"
+            helperText="Optional."
+          />
+          <NumberInput source="reward.validityDays" label="Valid for (days)" />
+        </FormRow>
+      </FormSection>
+      {times(QUESTION_COUNT, index => (
+        <QuestionSection key={index} index={index} />
+      ))}
     </FormPage>
   );
 }
