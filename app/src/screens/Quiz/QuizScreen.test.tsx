@@ -48,8 +48,11 @@ async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
-function advanceTimers(milliseconds) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
+/** Advances a second at a time, because React renders only when each `act` ends. */
+async function advanceTimers(milliseconds) {
+  for (let elapsedMs = 0; elapsedMs < milliseconds; elapsedMs += SECOND_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(SECOND_MS));
+  }
 }
 
 async function resumeQuiz() {
@@ -118,9 +121,7 @@ it('keeps the attempt when the member cancels leaving', async () => {
 it('announces the question with its choices, then one time warning', async () => {
   await resumeQuiz();
 
-  for (let second = 0; second < 17; second += 1) {
-    await advanceTimers(SECOND_MS);
-  }
+  await advanceTimers(17 * SECOND_MS);
 
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
     ['Whose milk? Cow. Ewe. Goat. Buffalo'],
