@@ -67,7 +67,9 @@ test('the web view loads the step video from the server', async ({ phone, page }
 
 test('a guest finds and plays an unopened recipe offline', async ({ phone, page }) => {
   await phone.launch('list', { email: null });
-  await page.waitForFunction(() => Object.keys(localStorage).some(key => key.includes('/recipes')));
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some(key => key.includes('/recipes/manifest')),
+  );
   await phone.setDevice({ network: 'offline' });
   await phone.openLink('kitchen');
 

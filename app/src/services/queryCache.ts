@@ -6,6 +6,7 @@ import type { z } from 'zod';
 
 import type { DeviceStorage } from './device';
 import { removeKeysWithPrefix } from './memberStorage';
+import { createQueryStorage, QUERY_KEY_PREFIX } from './queryStorage';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -14,7 +15,6 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const STORAGE_PREFIX = 'cache';
 const STALE_TIME_MS = 30 * SECOND_MS;
 const MAX_STORED_AGE_MS = 180 * DAY_MS;
 
@@ -31,8 +31,8 @@ export function getRouteKey(route: Route, memberId: string | undefined): QueryKe
 /** Each query has its own storage key, so opening a screen reads only what that screen shows. */
 export function createQueryCache(storage: DeviceStorage): QueryCache {
   const persister = experimental_createQueryPersister({
-    storage,
-    prefix: STORAGE_PREFIX,
+    storage: createQueryStorage(storage),
+    prefix: QUERY_KEY_PREFIX,
     maxAge: MAX_STORED_AGE_MS,
   });
   const restoringQueries = new WeakSet<object>();
@@ -74,15 +74,15 @@ export function createQueryCache(storage: DeviceStorage): QueryCache {
     if (restoringQueries.delete(query)) {
       // Deferred, because the fetch that restored the data has not settled yet.
       setTimeout(() => void client.refetchQueries({ queryKey: query.queryKey, exact: true }), 0);
-    } else if (query.meta?.storedSchema) {
-      // A full disk costs only the offline copy.
+    } else if (query.meta?.storedSchema && !query.state.fetchMeta?.fetchMore) {
+      // Later pages are never restored. A full disk costs only the offline copy.
       void Promise.allSettled([persister.persistQuery(query)]);
     }
   });
 
   async function removeMemberQueries(memberId: string): Promise<void> {
     client.removeQueries({ queryKey: [memberId] });
-    await removeKeysWithPrefix(storage, `${STORAGE_PREFIX}-["${memberId}"`);
+    await removeKeysWithPrefix(storage, `${QUERY_KEY_PREFIX}-["${memberId}"`);
   }
 
   return { client, removeMemberQueries };

@@ -3,10 +3,13 @@ import {
   chainSettingsSchema,
   DEFAULT_CHAIN_SETTINGS,
 } from '@punnet/domain/chain';
+import { type Product, productRoutes } from '@punnet/domain/products';
+import { type Recipe, recipeRoutes } from '@punnet/domain/recipes';
 import { createContext, useSyncExternalStore } from 'react';
 
 import { useRequiredContext } from '../libs/useRequiredContext';
 import { type ApiClient, createApiClient } from './apiClient';
+import { type CollectionReplica, createCollectionReplica } from './collectionReplica';
 import { type Connection, createConnection } from './connection';
 import type { DeviceValue, Services } from './device';
 import { getMemberStorageKey, removeKeysWithPrefix } from './memberStorage';
@@ -24,6 +27,8 @@ export interface Runtime {
   connection: Connection;
   serverClock: ServerClock;
   queryCache: QueryCache;
+  products: CollectionReplica<Product>;
+  recipes: CollectionReplica<Recipe>;
   chain: StoredValue<ChainSettings>;
   preferences: StoredValue<Preferences>;
 }
@@ -52,9 +57,22 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     onServerTime: serverClock.recordServerTime,
     onReachabilityChange: connection.setServerReachable,
   });
+  const products = createCollectionReplica(api, storage, productRoutes);
+  const recipes = createCollectionReplica(api, storage, recipeRoutes);
 
   await Promise.all([session.load(), serverClock.load(), preferences.load(), chain.load()]);
-  return { services, api, session, connection, serverClock, queryCache, chain, preferences };
+  return {
+    services,
+    api,
+    session,
+    connection,
+    serverClock,
+    queryCache,
+    products,
+    recipes,
+    chain,
+    preferences,
+  };
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);

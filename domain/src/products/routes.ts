@@ -8,6 +8,7 @@ import {
   idSchema,
   searchTextSchema,
 } from '../api';
+import { defineChunkRoutes } from '../chunks';
 import { departmentSchema, productSchema } from './schemas';
 
 export const productRoutes = {
@@ -19,6 +20,7 @@ export const productRoutes = {
     query: z.object({ department: departmentSchema.optional(), q: searchTextSchema.optional() }),
     response: createCollectionSchema(productSchema),
   }),
+  ...defineChunkRoutes('products', productSchema),
   getProduct: defineRoute({
     method: 'GET',
     path: '/products/:id',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createCollectionSchema, defineRoute, idParamsSchema, searchTextSchema } from '../api';
+import { defineChunkRoutes } from '../chunks';
 import { courseSchema, recipeSchema } from './schemas';
 
 export const recipeRoutes = {
@@ -12,6 +13,7 @@ export const recipeRoutes = {
     query: z.object({ course: courseSchema.optional(), q: searchTextSchema.optional() }),
     response: createCollectionSchema(recipeSchema),
   }),
+  ...defineChunkRoutes('recipes', recipeSchema),
   getRecipe: defineRoute({
     method: 'GET',
     path: '/recipes/:id',

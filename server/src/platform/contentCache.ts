@@ -8,6 +8,12 @@ const MAX_ENTRY_COUNT = 5000;
 export interface ContentCache {
   /** Concurrent callers share one `load`. A key must always be used with the same value type. */
   getOrLoad: <Value>(key: string, load: () => Promise<Value>) => Promise<Value>;
+  /** Like `getOrLoad`, but keeps the value until `revision` changes. `clear` does not affect it. */
+  getOrLoadRevision: <Value>(
+    key: string,
+    revision: string,
+    load: () => Promise<Value>,
+  ) => Promise<Value>;
   clear: () => void;
 }
 
@@ -16,6 +22,7 @@ export function createContentCache(): ContentCache {
     max: MAX_ENTRY_COUNT,
     ttl: TIME_TO_LIVE_MS,
   });
+  const revisionedEntries = new Map<string, { revision: string; loading: Promise<unknown> }>();
 
   function getOrLoad<Value>(key: string, load: () => Promise<Value>): Promise<Value> {
     const cached = entries.get(key);
@@ -28,5 +35,20 @@ export function createContentCache(): ContentCache {
     return loading;
   }
 
-  return { getOrLoad, clear: () => entries.clear() };
+  function getOrLoadRevision<Value>(
+    key: string,
+    revision: string,
+    load: () => Promise<Value>,
+  ): Promise<Value> {
+    const cached = revisionedEntries.get(key);
+    if (cached?.revision === revision) {
+      return cached.loading as Promise<Value>;
+    }
+    const loading = load();
+    revisionedEntries.set(key, { revision, loading });
+    loading.catch(() => revisionedEntries.delete(key));
+    return loading;
+  }
+
+  return { getOrLoad, getOrLoadRevision, clear: () => entries.clear() };
 }

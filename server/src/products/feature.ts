@@ -1,5 +1,7 @@
 import { filterProducts, productRoutes } from '@punnet/domain/products';
 
+import { registerChunkRoutes } from '../content/chunkRoutes';
+import { getOrLoadContent } from '../content/contentRevision';
 import type { Feature } from '../platform/feature';
 import { SerializedResponse } from '../platform/http/router';
 import { addFavourite, listFavourites, removeFavourite } from './favourites';
@@ -7,17 +9,19 @@ import { getProduct, listProducts } from './products';
 
 export const productsFeature: Feature = {
   registerRoutes(router, context) {
-    const { db, clock, contentCache } = context;
+    const { db, clock } = context;
 
     router.handle(productRoutes.listProducts, async ({ query }) => {
-      const products = await listProducts(context);
       if (query.department || query.q) {
-        return { items: filterProducts(products, query) };
+        return { items: filterProducts(await listProducts(context), query) };
       }
-      return contentCache.getOrLoad('products:response', () =>
-        Promise.resolve(new SerializedResponse(productRoutes.listProducts, { items: products })),
-      );
+      return getOrLoadContent(context, 'products:response', async () => {
+        const items = await listProducts(context);
+        return new SerializedResponse(productRoutes.listProducts, { items });
+      });
     });
+
+    registerChunkRoutes(router, context, productRoutes, listProducts);
 
     router.handle(productRoutes.getProduct, ({ params }) => getProduct(db, params.id));
 

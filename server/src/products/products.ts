@@ -4,6 +4,7 @@ import { normalizeSearchText } from '@punnet/domain/search';
 import type { Selectable } from 'kysely';
 import sortBy from 'lodash/sortBy.js';
 
+import { getOrLoadContent } from '../content/contentRevision';
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import type { Product as ProductTable } from '../platform/database/schema.generated';
@@ -14,9 +15,9 @@ export function mapProductRow(row: Selectable<ProductTable>): Product {
 }
 
 /** The products on sale, by name whatever the database's collation. */
-export function listProducts({ db, contentCache }: ServerContext): Promise<Product[]> {
-  return contentCache.getOrLoad('products', async () => {
-    const rows = await db
+export function listProducts(context: ServerContext): Promise<Product[]> {
+  return getOrLoadContent(context, 'products', async () => {
+    const rows = await context.db
       .selectFrom('product')
       .selectAll()
       .where('isArchived', '=', false)

@@ -5,6 +5,7 @@ import { normalizeSearchText } from '@punnet/domain/search';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import sortBy from 'lodash/sortBy.js';
 
+import { getOrLoadContent } from '../content/contentRevision';
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { createNotFoundError } from '../platform/http/httpError';
@@ -62,10 +63,10 @@ export async function selectRecipes(
 }
 
 /** By title, whatever the database's collation. */
-export function listRecipes({ db, contentCache }: ServerContext): Promise<Recipe[]> {
-  return contentCache.getOrLoad('recipes', async () =>
+export function listRecipes(context: ServerContext): Promise<Recipe[]> {
+  return getOrLoadContent(context, 'recipes', async () =>
     sortBy(
-      await selectRecipes(db, { isArchived: false }),
+      await selectRecipes(context.db, { isArchived: false }),
       recipe => normalizeSearchText(recipe.title),
       'id',
     ),

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { useCatalogue } from '../products/useCatalogue';
+import { useRuntime } from '../../services/runtime';
+import { useCollectionUpdates } from '../../services/useCollection';
 import { useReceiptSync } from '../receipts/useReceiptSync';
-import { useRecipes } from '../recipes/useRecipes';
 
 /** Downloads what must open offline, whether or not its screen has been visited. */
 export function OfflineContentLoader(): ReactNode {
-  useCatalogue();
-  useRecipes();
+  const { products, recipes } = useRuntime();
+  useCollectionUpdates(products);
+  useCollectionUpdates(recipes);
   useReceiptSync();
   return null;
 }

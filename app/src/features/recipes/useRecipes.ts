@@ -2,11 +2,12 @@ import { type Recipe, recipeRoutes } from '@punnet/domain/recipes';
 
 import type { Loadable } from '../../components/QueryView';
 import { useApiQuery } from '../../services/apiQueries';
+import { useRuntime } from '../../services/runtime';
+import { useCollection } from '../../services/useCollection';
 
 /** Every recipe in full, by title. It is kept on the phone, so any recipe opens offline. */
 export function useRecipes(): Loadable<Recipe[]> {
-  const { data, error, refetch } = useApiQuery(recipeRoutes.listRecipes, { query: {} });
-  return { data: data?.items, error, refetch };
+  return useCollection(useRuntime().recipes);
 }
 
 export function useRecipe(recipeId: string): Loadable<Recipe> {

@@ -39,7 +39,8 @@ async function advanceClock(milliseconds) {
 beforeEach(async () => {
   jest.clearAllMocks();
   phone = await createTestPhone();
-  phone.api.handle(recipeRoutes.listRecipes, () => ({ items: [recipe] }));
+  phone.api.handle(recipeRoutes.getManifest, () => ({ chunkHashes: ['0123456789ab'] }));
+  phone.api.handle(recipeRoutes.getChunk, () => ({ items: [recipe] }));
   await renderApp(phone);
   await userEvent.press(screen.getByRole('tab', { name: 'Kitchen' }));
   await pressButton(/^Plain rice/);
