@@ -1,14 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '../libs/useAnnouncement';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

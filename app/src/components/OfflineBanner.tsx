@@ -16,7 +16,7 @@ export function OfflineBanner({ message }: { message?: string }): ReactNode {
     return null;
   }
   return (
-    <Row role="alert" aria-live="polite" gap="sm" style={styles.banner}>
+    <Row role="alert" gap="sm" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="page" />
       <Text variant="smallStrong" color="page" style={styles.message}>
         {message ?? t('common.offlineBanner')}

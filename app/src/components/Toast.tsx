@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '../libs/apiError';
 import { createStyles } from '../libs/theme';
+import { useKeyboardHeight } from '../libs/useKeyboardHeight';
 import { useRequiredContext } from '../libs/useRequiredContext';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -31,13 +32,15 @@ export function useToast(): ToastController {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
-function Toast({
-  message,
-  action,
-  onDismiss,
-}: ToastContent & { onDismiss: () => void }): ReactNode {
+interface ToastProps extends ToastContent {
+  keyboardHeight: number;
+  onDismiss: () => void;
+}
+
+function Toast({ message, action, keyboardHeight, onDismiss }: ToastProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + spacing.sm);
 
   function runAction(): void {
     onDismiss();
@@ -45,7 +48,7 @@ function Toast({
   }
 
   return (
-    <Row role="status" gap="md" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <Row role="status" gap="md" style={[styles.toast, { bottom }]}>
       <Text variant="label" color="page" style={styles.message}>
         {message}
       </Text>
@@ -62,6 +65,7 @@ function Toast({
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const keyboardHeight = useKeyboardHeight();
   const [content, setContent] = useState<ToastContent | null>(null);
 
   const controller = useMemo<ToastController>(
@@ -87,7 +91,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={controller}>
       {children}
-      {content && <Toast {...content} onDismiss={() => setContent(null)} />}
+      {content && (
+        <Toast {...content} keyboardHeight={keyboardHeight} onDismiss={() => setContent(null)} />
+      )}
     </ToastContext>
   );
 }

@@ -1,8 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ApiUrlContext, OnlineContext } from '../libs/network';
 import { createTheme, ThemeContext } from '../libs/theme';
+import { useAnnouncement } from '../libs/useAnnouncement';
 import { type Runtime, RuntimeContext, useDeviceValue } from './runtime';
 import { useServerSync } from './useServerSync';
 
@@ -12,6 +14,7 @@ interface RuntimeProviderProps {
 }
 
 export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): ReactNode {
+  const { t } = useTranslation();
   const { services } = runtime;
   const isOnline = useDeviceValue(runtime.connection);
   const { appearance } = useDeviceValue(runtime.preferences);
@@ -21,6 +24,7 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): Re
   const theme = useMemo(() => createTheme(colorScheme, fontScale), [colorScheme, fontScale]);
 
   useServerSync(runtime);
+  useAnnouncement(isOnline ? undefined : t('common.offlineBanner'));
 
   return (
     <RuntimeContext value={runtime}>

@@ -7,7 +7,12 @@ import {
   SERVER_TIME_HEADER,
   type UntypedRouteInput,
 } from '@punnet/domain/api';
-import axios, { AxiosError, type AxiosResponse, isAxiosError } from 'axios';
+import axios, {
+  AxiosError,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
 
 import { ApiError } from '../libs/apiError';
 import type { Services } from './device';
@@ -22,7 +27,7 @@ export interface ApiClient {
 export interface ApiClientCallbacks {
   getSessionToken: () => string | undefined;
   onUnauthorized?: () => void;
-  onServerTime?: (serverTime: number) => void;
+  onServerTime?: (serverTime: number, roundTripMs: number) => void;
   onReachabilityChange?: (isReachable: boolean) => void;
 }
 
@@ -55,13 +60,13 @@ export function createApiClient(
     return new ApiError('unreachable');
   }
 
-  function checkResponse(response: AxiosResponse<unknown>): AxiosResponse<unknown> {
+  function checkResponse(response: AxiosResponse<unknown>, roundTripMs: number): void {
     // Only our server sends this header. Without it, a proxy or a Wi-Fi portal answered.
     const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
     if (!serverTime) {
       throw reportUnreachable();
     }
-    callbacks.onServerTime?.(serverTime);
+    callbacks.onServerTime?.(serverTime, roundTripMs);
     callbacks.onReachabilityChange?.(true);
 
     // A late 401 for an earlier session must not end the current one.
@@ -71,7 +76,6 @@ export function createApiClient(
     if (response.status >= 400) {
       throw convertErrorResponse(response);
     }
-    return response;
   }
 
   http.interceptors.request.use(
@@ -83,17 +87,25 @@ export function createApiClient(
     { synchronous: true },
   );
 
-  http.interceptors.response.use(checkResponse, (error: unknown) => {
-    const isTimeout = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
-    throw isTimeout ? new ApiError('timeout') : reportUnreachable();
-  });
+  async function sendRequest(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
+    const startedAt = Date.now();
+    const response = await http.request<unknown>(request).catch((error: unknown) => {
+      // Android can report its timeout as a plain network error.
+      const isTimeout =
+        (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) ||
+        Date.now() - startedAt >= REQUEST_TIMEOUT_MS;
+      throw isTimeout ? new ApiError('timeout') : reportUnreachable();
+    });
+    checkResponse(response, Date.now() - startedAt);
+    return response;
+  }
 
   async function call<R extends Route>(
     route: R,
     ...args: RouteArguments<R>
   ): Promise<RouteResponse<R>> {
     const input = (args[0] ?? {}) as UntypedRouteInput;
-    const response = await http.request<unknown>({
+    const response = await sendRequest({
       method: route.method,
       url: buildPath(route, input.params),
       params: input.query,

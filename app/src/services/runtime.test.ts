@@ -101,3 +101,23 @@ it("removes the member's queries when the keychain refuses to clear the session"
 
   expect(await phone.services.storage.getAllKeys()).toEqual([]);
 });
+
+it('treats a network error after 10 s as a timeout, and stays online', async () => {
+  phone.api.adapter = async () => {
+    jest.advanceTimersByTime(10_000);
+    throw new Error('Network Error');
+  };
+
+  await expect(runtime.api.call(cardRoutes.getCard)).rejects.toMatchObject({ kind: 'timeout' });
+
+  expect(runtime.connection.get()).toBe(true);
+});
+
+it('does not set the clock back after a slow response', async () => {
+  const respond = phone.api.adapter;
+  phone.api.adapter = config => respond(config).finally(() => jest.advanceTimersByTime(6000));
+
+  await runtime.api.call(cardRoutes.getCard);
+
+  expect(runtime.serverClock.now()).toBe(Date.now());
+});

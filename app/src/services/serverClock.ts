@@ -4,14 +4,14 @@ import { z } from 'zod';
 import type { Services } from './device';
 import { createStoredValue } from './storedValue';
 
-/** Smaller differences are network latency, not a wrong clock. */
+/** A difference within a request's round trip plus this is latency, not a wrong clock. */
 const OFFSET_TOLERANCE_MS = SECOND_MS;
 
 /** The phone's clock, corrected by the time in the server's last response. */
 export interface ServerClock {
   /** Epoch milliseconds. */
   now: () => number;
-  recordServerTime: (serverTime: number) => void;
+  recordServerTime: (serverTime: number, roundTripMs: number) => void;
   load: () => Promise<void>;
 }
 
@@ -23,9 +23,9 @@ export function createServerClock({ clock, storage }: Services): ServerClock {
     initialValue: 0,
   });
 
-  function recordServerTime(serverTime: number): void {
+  function recordServerTime(serverTime: number, roundTripMs: number): void {
     const measuredOffsetMs = serverTime - clock.now();
-    if (Math.abs(measuredOffsetMs - offsetMs.get()) > OFFSET_TOLERANCE_MS) {
+    if (Math.abs(measuredOffsetMs - offsetMs.get()) > roundTripMs + OFFSET_TOLERANCE_MS) {
       // If the write fails, the offset still holds until the app closes.
       void Promise.allSettled([offsetMs.set(measuredOffsetMs)]);
     }

@@ -74,8 +74,9 @@ export function createSessionStore(
   }
 
   async function signOut(): Promise<void> {
-    await unrevokedToken.set(session.get()?.token ?? unrevokedToken.get());
-    await clear();
+    const token = session.get()?.token ?? unrevokedToken.get();
+    // The session is revoked even if the keychain refuses a write.
+    await Promise.allSettled([unrevokedToken.set(token), clear()]);
     void retryRevocation();
   }
 

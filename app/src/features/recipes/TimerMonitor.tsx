@@ -5,16 +5,19 @@ import type { ReactNode } from 'react';
 import { useDeviceValue } from '../../services/runtime';
 import { useServerTime } from '../../services/useServerTime';
 import { TimerAlert } from './TimerAlert';
-import type { TimerStore } from './timerStore';
+import type { RecipeTimer, TimerStore } from './timerStore';
 
 const EXTENSION = createCountdown(60);
+
+export function useFinishedTimer(store: TimerStore): RecipeTimer | undefined {
+  const now = useServerTime(SECOND_MS);
+  return useDeviceValue(store).find(({ countdown }) => getRemainingSeconds(countdown, now) === 0);
+}
 
 /** Watches the clock, and shows the alerts of finished timers one at a time. */
 export function TimerMonitor({ store }: { store: TimerStore }): ReactNode {
   const now = useServerTime(SECOND_MS);
-  const timer = useDeviceValue(store).find(
-    ({ countdown }) => getRemainingSeconds(countdown, now) === 0,
-  );
+  const timer = useFinishedTimer(store);
 
   if (!timer) {
     return null;

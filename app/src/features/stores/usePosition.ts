@@ -42,7 +42,7 @@ export function usePosition({ enabled = true } = {}): PositionState {
   return {
     permission: permissionQuery.data,
     position: canLocate ? positionQuery.data : undefined,
-    isLocating: permissionQuery.isPending || (canLocate && positionQuery.isPending),
+    isLocating: permissionQuery.isPending || (canLocate && !positionQuery.isFetched),
     requestPosition,
   };
 }

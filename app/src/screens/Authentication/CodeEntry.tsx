@@ -53,7 +53,11 @@ export function CodeEntry({ email, onVerify, onResend, onChangeEmail }: CodeEntr
         focusColor={colors.ink}
         hideStick
         onFilled={code => verification.mutate(code)}
-        textInputProps={{ 'aria-label': t('account.codeLabel') }}
+        textInputProps={{
+          'aria-label': t('account.codeLabel'),
+          caretHidden: true,
+          style: styles.input,
+        }}
         textProps={{ allowFontScaling: false }}
         theme={{
           containerStyle: styles.cells,
@@ -82,6 +86,8 @@ export function CodeEntry({ email, onVerify, onResend, onChangeEmail }: CodeEntr
 }
 
 const useStyles = createStyles(({ colors, text }) => ({
+  // TalkBack skips a fully transparent view.
+  input: { opacity: 0.02, color: 'transparent' },
   cells: { gap: spacing.sm },
   cell: {
     flex: 1,

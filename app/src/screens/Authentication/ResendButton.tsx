@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
 import { Text } from '../../components/Text';
 import { getErrorMessage } from '../../libs/apiError';
+import { useAnnouncement } from '../../libs/useAnnouncement';
 import { useServerTime } from '../../services/useServerTime';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
@@ -17,6 +18,7 @@ export function ResendButton({ onResend }: { onResend: () => Promise<void> }): R
   const [sentAt, setSentAt] = useState(now);
   const resend = useMutation({ mutationFn: onResend, onSuccess: () => setSentAt(now) });
   const seconds = (sentAt + RESEND_DELAY_MS - now) / SECOND_MS;
+  useAnnouncement(resend.isSuccess ? t('account.codeResent') : undefined);
 
   return (
     <>

@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { Crate } from '../../features/draws/Crate';
 import { createStyles, useTheme } from '../../libs/theme';
+import { useAnnouncement } from '../../libs/useAnnouncement';
 import { useChain } from '../../services/useChain';
 import type { Basket } from './useBasket';
 import { useIsCompact } from './useIsCompact';
@@ -55,15 +56,15 @@ function BasketTotals({ basket: { products, limits } }: { basket: Basket }): Rea
   const value = formatMoney(getBasketValueCents(products));
   const valueLimit = formatMoney(limits.valueLimitCents);
   const exceededLimit = findExceededLimit(products, limits);
+  const pickedCountText = t('draws.picker.pickedCount', {
+    pickedCount: products.length,
+    slotCount: limits.slotCount,
+  });
+  useAnnouncement(pickedCountText);
 
   return (
-    <Column fill accessible aria-live="polite">
-      <Text variant="label">
-        {t('draws.picker.pickedCount', {
-          pickedCount: products.length,
-          slotCount: limits.slotCount,
-        })}
-      </Text>
+    <Column fill accessible>
+      <Text variant="label">{pickedCountText}</Text>
       <Text variant="small" color="muted">
         {t('draws.picker.value', { value, valueLimit })}
       </Text>

@@ -32,7 +32,11 @@ export function CardNumberPanel({
         {formatCardNumber(cardNumber)}
       </Text>
       {isFetchingCode ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('common.loading')}
+          color={colors.muted}
+        />
       ) : (
         <>
           <Text color="muted" align="center">

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@punnet/domain/calendar';
 import { buildGamePagePath, type GamePageMessage } from '@punnet/domain/game';
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
@@ -32,6 +33,9 @@ export function GamePage({ ticket, onFinish, onError }: GamePageProps): ReactNod
   const url = useApiUrl() + buildGamePagePath({ ticket, colorScheme, fontScale });
   const [isLoaded, setIsLoaded] = useState(false);
 
+  // The play is already spent, so going back leads to its result.
+  usePreventRemove(true, onFinish);
+
   useEffect(() => {
     if (isLoaded) {
       return undefined;
@@ -60,7 +64,8 @@ export function GamePage({ ticket, onFinish, onError }: GamePageProps): ReactNod
         />
         {!isLoaded && (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             size="large"
             color={colors.brandText}
             style={styles.loading}

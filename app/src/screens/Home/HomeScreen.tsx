@@ -34,7 +34,11 @@ export function HomeScreen(): ReactNode {
   async function refreshSections(): Promise<{ error: unknown }> {
     refreshPoints();
     try {
-      await queryClient.invalidateQueries({}, { throwOnError: true });
+      // Having no position fix is not a failure to refresh.
+      await queryClient.invalidateQueries(
+        { predicate: query => query.queryKey[0] !== 'device' },
+        { throwOnError: true },
+      );
       return { error: null };
     } catch (error) {
       return { error };

@@ -18,7 +18,7 @@ interface EditLineSheetProps {
 
 export function EditLineSheet({ line, onClose }: EditLineSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { applyChanges } = useListStore();
+  const { state, applyChanges } = useListStore();
   const deleteItems = useDeleteItems();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
@@ -26,7 +26,11 @@ export function EditLineSheet({ line, onClose }: EditLineSheetProps): ReactNode 
     schema: lineEditSchema,
     initialValues: { text: line.text, qty: line.qty ?? '' },
     onSubmit(edit) {
-      applyChanges(planLineEdit(line, edit));
+      // Another phone may have ticked the line since the sheet opened.
+      const items = line.items.map(
+        item => state.getState().items.find(({ id }) => id === item.id) ?? item,
+      );
+      applyChanges(planLineEdit({ ...line, items }, edit));
       onClose();
       return Promise.resolve();
     },

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useListState, useListStore } from '../../features/list/ListProvider';
 import { getErrorMessage } from '../../libs/apiError';
 import { useIsOnline } from '../../libs/network';
+import { useAnnouncement } from '../../libs/useAnnouncement';
 
 interface ActionNoticeProps {
   message: string;
@@ -17,6 +18,7 @@ interface ActionNoticeProps {
 }
 
 function ActionNotice({ message, actionLabel, onPress }: ActionNoticeProps): ReactNode {
+  useAnnouncement(message);
   return (
     <Panel tint="peach" style={styles.notice}>
       <Text role="alert" variant="label">

@@ -13,6 +13,7 @@ import { HeroDrawing } from '../../components/HeroScreen';
 import { Row } from '../../components/Stack';
 import type { ScreenProps } from '../../libs/routes';
 import { createStyles } from '../../libs/theme';
+import { useAnnouncement } from '../../libs/useAnnouncement';
 import { IntroLayout, useArtHeight } from './IntroLayout';
 
 const slides = [
@@ -31,6 +32,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const [slideIndex, setSlideIndex] = useState(0);
   const slide = slides[slideIndex] ?? slides[0];
   const isLastSlide = slideIndex === slides.length - 1;
+  useAnnouncement(t(`account.slides.${slide.name}.title`));
 
   function showWelcome(): void {
     navigation.replace('Welcome');
@@ -75,7 +77,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
           <View key={name} style={[styles.dot, name === slide.name && styles.currentDot]} />
         ))}
       </Row>
-      <View aria-live="polite" style={styles.headline}>
+      <View style={styles.headline}>
         <Headline
           title={t(`account.slides.${slide.name}.title`)}
           message={t(`account.slides.${slide.name}.message`)}

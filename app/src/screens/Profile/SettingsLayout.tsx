@@ -57,7 +57,8 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
   const { colors } = useTheme();
   const control = (
     <Switch
-      aria-label={rowProps.title}
+      // The native Switch ignores aria-label.
+      accessibilityLabel={rowProps.title}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.muted, true: colors.brand }}

@@ -1,12 +1,14 @@
 import { listIngredientTotals, type Recipe } from '@punnet/domain/recipes';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useTimerStore } from '../../features/recipes/RecipeTimersProvider';
 import { StepSummary } from '../../features/recipes/StepSummary';
+import { useFinishedTimer } from '../../features/recipes/TimerMonitor';
 import { IngredientChips } from './IngredientChips';
 
 interface OverviewSheetProps {
@@ -25,6 +27,15 @@ export function OverviewSheet({
   onClose,
 }: OverviewSheetProps): ReactNode {
   const { t } = useTranslation();
+  const hasFinishedTimer = useFinishedTimer(useTimerStore()) !== undefined;
+
+  // The sheet would cover the timer's alert.
+  useEffect(() => {
+    if (hasFinishedTimer) {
+      onClose();
+    }
+  }, [hasFinishedTimer, onClose]);
+
   return (
     <BottomSheet title={t('recipes.playback.overview')} onClose={onClose}>
       <Text variant="capitals" color="muted">
