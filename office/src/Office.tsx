@@ -6,6 +6,7 @@ import { queryClient } from './api/client';
 import { dataProvider } from './api/dataProvider';
 import { i18nProvider } from './i18nProvider';
 import { Layout } from './layout/Layout';
+import { AccessDeniedPage, NotFoundPage } from './pages/errorPages';
 import { OverviewPage } from './pages/overview/OverviewPage';
 import { SignInPage } from './pages/signIn/SignInPage';
 import { sections } from './sections';
@@ -30,6 +31,8 @@ export function Office(): ReactNode {
       dashboard={OverviewPage}
       layout={OfficeLayout}
       loginPage={SignInPage}
+      catchAll={NotFoundPage}
+      accessDenied={AccessDeniedPage}
       lightTheme={lightTheme}
       darkTheme={darkTheme}
       requireAuth

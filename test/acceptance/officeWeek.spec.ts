@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { addDays, getLocalDate, getWeekStart } from '@punnet/domain/calendar';
+import { QUESTION_COUNT } from '@punnet/domain/quiz';
 import sharp from 'sharp';
 
 import { test } from '../support/deployment';
@@ -107,6 +108,49 @@ async function copyOffersToNextWeek(office) {
   await expect(office.getByText('1-25 of 61')).toBeVisible();
 }
 
+async function addRecipe(office) {
+  await openMenuItem(office, 'Recipes');
+  await clickButton(office, 'New recipe');
+  await fillFields(office, {
+    Title: 'Baked quinces',
+    Ingredient: 'quinces',
+    Instruction: 'Bake for an hour.',
+  });
+  await saveForm(office);
+}
+
+async function addDraw(office) {
+  await openMenuItem(office, 'Draws');
+  await clickButton(office, 'New draw');
+  await fillFields(office, {
+    Prize: 'A copper pan',
+    Opens: `${MONDAY}T00:00`,
+    Closes: `${addDays(MONDAY, 7)}T12:00`,
+  });
+  await saveForm(office);
+}
+
+async function addQuiz(office) {
+  await openMenuItem(office, 'Quizzes');
+  await clickButton(office, 'New quiz');
+  await fillFields(office, { Title: 'Know your quinces' });
+  for (let number = 1; number <= QUESTION_COUNT; number++) {
+    const question = office.getByRole('region', { name: `Question ${number}`, exact: true });
+    await fillFields(question, {
+      Question: `Which fruit is in crate ${number}?`,
+      'Choice 1': 'Quince',
+      'Choice 2': 'Apple',
+      'Choice 3': 'Pear',
+      'Choice 4': 'Medlar',
+      Explanation: 'It is yellow and downy.',
+    });
+    await question.getByLabel('Answer 1 is right').check();
+    await question.getByRole('combobox', { name: 'Product' }).fill('Quinces');
+    await office.getByRole('option', { name: 'Quinces' }).click();
+  }
+  await saveForm(office);
+}
+
 async function joinInApp(app, inbox) {
   await clickButton(app, 'Skip');
   await clickButton(app, 'Create account');
@@ -125,6 +169,7 @@ test('from an empty database, one person publishes a week that shows in the app'
   context,
   page: app,
 }) => {
+  test.slow();
   const { officeUrl, appUrl, inbox, runCommand } = deployment;
   await runCommand(`npm run -s admin -- staff ${ADMIN_EMAIL} admin`);
   const office = await context.newPage();
@@ -138,9 +183,15 @@ test('from an empty database, one person publishes a week that shows in the app'
   await importSixtyRows(office, 'Offers', createFrenchOfferFile());
   await addOffer(office);
   await copyOffersToNextWeek(office);
+  await addRecipe(office);
+  await addDraw(office);
+  await addQuiz(office);
 
   await app.goto(appUrl);
   await joinInApp(app, inbox);
+  for (const text of ['Baked quinces', 'A copper pan']) {
+    await expect(app.getByText(text).first()).toBeVisible();
+  }
   await app.goto(`${appUrl}offers`);
   await clickButton(app, 'Choose my store');
   await app.getByRole('radio', { name: /^Dijon Halles/ }).click();
@@ -149,4 +200,6 @@ test('from an empty database, one person publishes a week that shows in the app'
   ).toBeVisible();
   const quinceOffer = app.getByRole('button', { name: /^Quinces.*€1\.05.*€4\.20/ });
   await expect(quinceOffer.locator('img')).toHaveAttribute('src', /\/media\/files\/photo-/);
+  await app.goto(`${appUrl}quiz`);
+  await expect(app.getByText('Know your quinces').last()).toBeVisible();
 });

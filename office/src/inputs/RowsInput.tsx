@@ -60,7 +60,7 @@ export function RowsInput({
 
 const styles = {
   rows: {
-    [`& .${SimpleFormIteratorClasses.line}`]: {
+    [`& .${SimpleFormIteratorClasses.line}, & .${SimpleFormIteratorClasses.line}:last-child`]: {
       mb: 1,
       p: 1.5,
       border: 1,

@@ -33,6 +33,21 @@ async function updateProduct(changes) {
   return editor.call(officeProductRoutes.update, { params, body: { ...body, ...changes } });
 }
 
+it.each([
+  [{}, ['Brie', 'Clementines', 'Quinces']],
+  [{ status: 'onSale' }, ['Brie', 'Clementines']],
+  [{ status: 'archived' }, ['Quinces']],
+  [{ department: 'cheese' }, ['Brie']],
+  [{ q: '4450' }, ['Clementines']],
+])('lists the products that match %j', async (query, expectedNames) => {
+  await createTestProduct(server, { name: 'Quinces', isArchived: true });
+  await createTestProduct(server, { name: 'Brie', department: 'cheese' });
+
+  const { items } = (await editor.call(officeProductRoutes.list, { query })).body;
+
+  expect(items.map(({ name }) => name)).toEqual(expectedNames);
+});
+
 it('takes an archived product out of the catalogue', async () => {
   await updateProduct({ isArchived: true });
 

@@ -1,10 +1,11 @@
 import { type ProductInput, productInputSchema } from '@punnet/domain/products';
 import type { ReactNode } from 'react';
-import { BooleanInput, CheckboxGroupInput, NumberInput, SelectInput, TextInput } from 'react-admin';
+import { BooleanInput, NumberInput, SelectInput, TextInput } from 'react-admin';
 import { useWatch } from 'react-hook-form';
 
 import { FormPage } from '../../components/FormPage';
 import { FormRow, FormSection } from '../../components/FormSection';
+import { ChipsInput } from '../../inputs/ChipsInput';
 import { LinesInput } from '../../inputs/LinesInput';
 import { PictureInput } from '../../inputs/mediaInputs';
 import { MoneyInput } from '../../inputs/MoneyInput';
@@ -75,12 +76,7 @@ export function ProductForm(): ReactNode {
             helperText="Empty if it freezes badly."
           />
         </FormRow>
-        <CheckboxGroupInput
-          source="seasonMonths"
-          label="In season"
-          choices={MONTH_CHOICES}
-          sx={styles.months}
-        />
+        <ChipsInput source="seasonMonths" label="In season" choices={MONTH_CHOICES} />
       </FormSection>
       <FormSection
         title="At the till"
@@ -101,7 +97,3 @@ export function ProductForm(): ReactNode {
     </FormPage>
   );
 }
-
-const styles = {
-  months: { '& .MuiFormControlLabel-root': { width: '16%', minWidth: 80 } },
-} as const;
