@@ -8,7 +8,7 @@ const externalPackages = Object.keys(manifest.dependencies).filter(
 );
 
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: { main: 'src/main.ts', importWorker: 'src/imports/importWorker.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -36,7 +36,7 @@ function writeWorkbook<Input, Context>(
 
 /** An XLSX workbook with every column, filled with the products, stores or unexpired offers. */
 export async function createImportTemplate(
-  context: ServerContext,
+  context: Pick<ServerContext, 'db' | 'clock' | 'settings'>,
   kind: SpreadsheetKind,
 ): Promise<Buffer> {
   const { db, settings } = context;

@@ -16,7 +16,7 @@ type WriteHandler<R extends StaffRoute> = (
   change: Change | null;
 }>;
 
-export interface OfficeRouter {
+export interface OfficeRouter extends Pick<Router, 'http'> {
   context: ServerContext;
   handleRead: <R extends StaffRoute>(route: R, handler: Handler<R>) => void;
   /** Runs `handler` in a transaction that also logs the change that it returns. */
@@ -43,5 +43,5 @@ export function createOfficeRouter(router: Router, context: ServerContext): Offi
     });
   }
 
-  return { context, handleRead: router.handle, handleWrite };
+  return { context, http: router.http, handleRead: router.handle, handleWrite };
 }
