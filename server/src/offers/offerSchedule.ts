@@ -10,6 +10,7 @@ import type { Store } from '@punnet/domain/stores';
 import { sql } from 'kysely';
 import once from 'lodash/once.js';
 
+import { readContentRevision } from '../content/contentRevision';
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { SerializedResponse } from '../platform/http/router';
@@ -56,13 +57,14 @@ async function selectOffers(
     .sort((first, second) => second.discountPct - first.discountPct);
 }
 
-export function getOfferSchedule(
+export async function getOfferSchedule(
   { db, clock, contentCache }: ServerContext,
   store: Store,
 ): Promise<OfferSchedule> {
   const today = getLocalDate(clock.now(), store.timeZone);
+  const revision = await contentCache.getOrLoad('content-revision', () => readContentRevision(db));
 
-  return contentCache.getOrLoad(`offers:${store.id}:${today}`, async () => {
+  return contentCache.getOrLoadRevision(`offers:${store.id}`, `${revision}:${today}`, async () => {
     const offers = await selectOffers(db, store.id, today);
     const currentOffers = offers.filter(offer => isOfferValidOn(offer, today));
     return {

@@ -45,6 +45,15 @@ describe('the list', () => {
     ]);
   });
 
+  it('shows a change that another process made', async () => {
+    await createTestOffer(server);
+    await listTitles();
+
+    await server.db.updateTable('offer').set({ title: 'Mandarins' }).execute();
+
+    await expect.poll(() => listTitles(), { timeout: 5000 }).toEqual(['Mandarins']);
+  });
+
   it('includes both ends of the validity period', async () => {
     await createTestOffer(server, { title: 'Ended yesterday', validTo: '2027-01-05' });
     await createTestOffer(server, { title: 'Ends today', validTo: '2027-01-06' });

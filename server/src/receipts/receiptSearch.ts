@@ -1,7 +1,9 @@
 import { normalizeSearchText } from '@punnet/domain/search';
 import { type RawBuilder, sql } from 'kysely';
 
+import { getOrLoadContent } from '../content/contentRevision';
 import type { ServerContext } from '../platform/context';
+import type { Database } from '../platform/database/connection';
 import { LINE_PRODUCT_ID } from './lineProduct';
 
 const MAX_WORD_COUNT = 6;
@@ -12,14 +14,12 @@ interface SearchEntry {
 }
 
 /** Includes archived products, which old receipts still name. */
-function listSearchEntries(
-  { db, contentCache }: ServerContext,
+async function selectSearchEntries(
+  db: Database,
   table: 'product' | 'store',
 ): Promise<SearchEntry[]> {
-  return contentCache.getOrLoad(`search-entries:${table}`, async () => {
-    const rows = await db.selectFrom(table).select(['id', 'name']).execute();
-    return rows.map(({ id, name }) => ({ id, searchName: normalizeSearchText(name) }));
-  });
+  const rows = await db.selectFrom(table).select(['id', 'name']).execute();
+  return rows.map(({ id, name }) => ({ id, searchName: normalizeSearchText(name) }));
 }
 
 function findMatchingIds(entries: SearchEntry[], word: string): string[] {
@@ -31,8 +31,13 @@ export async function buildSearchConditions(
   context: ServerContext,
   searchText: string,
 ): Promise<RawBuilder<boolean>[]> {
-  const stores = await listSearchEntries(context, 'store');
-  const products = await listSearchEntries(context, 'product');
+  const { db, contentCache } = context;
+  const stores = await contentCache.getOrLoad('store-names', () =>
+    selectSearchEntries(db, 'store'),
+  );
+  const products = await getOrLoadContent(context, 'product-names', () =>
+    selectSearchEntries(db, 'product'),
+  );
   const words = normalizeSearchText(searchText).split(' ', MAX_WORD_COUNT);
 
   // An aggregate rather than EXISTS, which the planner may turn into a scan of all members' lines.
