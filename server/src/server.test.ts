@@ -23,6 +23,13 @@ it('serves and documents exactly the routes of the route table', async () => {
   );
 });
 
+it.each(['/health', '/card', '/no-such-path'])('sends security headers with %s', async path => {
+  expect((await server.http.inject(path)).headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 const callerFactories = {
   guest: async () => server.guest,
   member: () => createTestMember(server),

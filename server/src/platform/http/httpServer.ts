@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
@@ -10,6 +9,8 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import { z } from 'zod';
 
 import type { ServerDependencies } from '../context';
 import { getErrorCode, OperatorError } from '../operatorError';
@@ -28,6 +29,17 @@ function acceptEmptyJsonBodies(http: FastifyInstance): void {
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
+}
+
+// @fastify/helmet would build this middleware again for every request.
+function addSecurityHeaders(http: FastifyInstance): void {
+  const setSecurityHeaders = helmet({
+    // Upgrading would break pages served over plain HTTP on a local network.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  http.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
+  });
 }
 
 async function registerApiDocs(http: FastifyInstance): Promise<void> {
@@ -61,7 +73,9 @@ export async function createHttpServer(dependencies: ServerDependencies): Promis
     frameworkErrors: sendErrorResponse,
   });
 
-  http.setValidatorCompiler(validatorCompiler);
+  http.setValidatorCompiler<z.ZodType>(part =>
+    validatorCompiler({ ...part, schema: z.compile(part.schema) }),
+  );
   http.setSerializerCompiler(serializerCompiler);
   http.setErrorHandler(sendErrorResponse);
   http.setNotFoundHandler((request, reply) => {
@@ -86,10 +100,7 @@ export async function createHttpServer(dependencies: ServerDependencies): Promis
     done();
   });
 
-  await http.register(helmet, {
-    // Upgrading would break pages served over plain HTTP on a local network.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
+  addSecurityHeaders(http);
   await http.register(rateLimit, {
     global: false,
     errorResponseBuilder: () =>
