@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { authenticateMember } from './auth/sessions';
+import { createMemberAuthenticator } from './auth/sessions';
 import { features } from './features';
 import { createContentCache } from './platform/contentCache';
 import type { ServerContext, ServerDependencies } from './platform/context';
@@ -28,8 +28,9 @@ export async function createServerContext(
 }
 
 export function createAuthenticators(context: ServerContext): Authenticators {
+  const authenticateMember = createMemberAuthenticator(context);
   return {
-    member: request => authenticateMember(context, readBearerToken(request)),
+    member: request => authenticateMember(readBearerToken(request)),
     till: request => authenticateTill(context, readBearerToken(request)),
     editor: request => authenticateStaff(context, request, 'editor'),
     admin: request => authenticateStaff(context, request, 'admin'),

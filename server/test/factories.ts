@@ -4,7 +4,7 @@ import type { SignUpDetails } from '@punnet/domain/auth';
 import type { Store } from '@punnet/domain/stores';
 import uniqueId from 'lodash/uniqueId.js';
 
-import { authenticateMember, createSession } from '../src/auth/sessions';
+import { createMemberAuthenticator, createSession } from '../src/auth/sessions';
 import { createMember } from '../src/members/members';
 import { createOffers, type NewOffer } from '../src/offers/offerWrites';
 import type { MemberCaller } from '../src/platform/http/callers';
@@ -34,7 +34,7 @@ export async function createTestMember(
   const details = { firstName: 'Ana', acceptRules: true as const, ...overrides, email };
   const memberId = await createMember(context.db, details, now);
   const sessionToken = await createSession(context.db, memberId, now);
-  const caller = await authenticateMember(context, sessionToken);
+  const caller = await createMemberAuthenticator(context)(sessionToken);
   return { ...caller, ...createTestClient(http, sessionToken), email, sessionToken };
 }
 

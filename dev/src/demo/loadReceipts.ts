@@ -1,7 +1,7 @@
 import { addDays, getInstantAt, getLocalDate } from '@punnet/domain/calendar';
 import type { TillLine } from '@punnet/domain/till';
 import { scanCard } from '@punnet/server/card/scans';
-import { refreshCardToken } from '@punnet/server/card/tokens';
+import { createTokenRefreshHandler } from '@punnet/server/card/tokens';
 import { getChainDate } from '@punnet/server/chain/chainDate';
 import type { ServerContext } from '@punnet/server/platform/context';
 import { postReceipt } from '@punnet/server/receipts/postReceipt';
@@ -64,7 +64,7 @@ async function replaySale(context: ServerContext, card: DemoCard, sale: DemoSale
   const lines = [...sale.lines];
 
   if (sale.spendsVoucher) {
-    const { token } = await refreshCardToken(pastContext, card, { keep: true });
+    const { token } = await createTokenRefreshHandler(pastContext)(card, { keep: true });
     const { scanId, memberId } = await scanCard(pastContext, storeId, token);
     const rewards = await listAvailableRewards(context.db, memberId, sale.date);
     for (const reward of rewards.filter(({ isAutomatic }) => isAutomatic)) {

@@ -7,7 +7,7 @@ import { privacyRoutes, PURGE_DEADLINE_DAYS } from '@punnet/domain/privacy';
 import { productRoutes } from '@punnet/domain/products';
 import { quizRoutes } from '@punnet/domain/quiz';
 import { tillRoutes } from '@punnet/domain/till';
-import { authenticateMember } from '@punnet/server/auth/sessions';
+import { createMemberAuthenticator } from '@punnet/server/auth/sessions';
 import { replaceCard } from '@punnet/server/card/cards';
 import { getChainDate } from '@punnet/server/chain/chainDate';
 import { createGiftCampaign } from '@punnet/server/gifts/campaignWrites';
@@ -29,7 +29,7 @@ async function signIn(email) {
   await server.guest.call(authRoutes.requestCode, { body: { email } });
   const code = await server.inbox.takeSignInCode(email);
   const { body } = await server.guest.call(authRoutes.verifyCode, { body: { email, code } });
-  const caller = await authenticateMember(server.context, body.token);
+  const caller = await createMemberAuthenticator(server.context)(body.token);
   return { ...body.member, ...caller, ...createTestClient(server.http, body.token) };
 }
 

@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS } from '@punnet/domain/calendar';
 import { sql } from 'kysely';
 
 import type { ServerContext } from '../platform/context';
+import { buildBatchArray, createBatchedQuery } from '../platform/database/batchedQuery';
 import type { Database } from '../platform/database/connection';
 import type { MemberCaller } from '../platform/http/callers';
 import { HttpError } from '../platform/http/httpError';
@@ -22,36 +23,51 @@ export async function createSession(db: Database, memberId: string, now: Date): 
   return token;
 }
 
-export async function authenticateMember(
-  { db, clock }: ServerContext,
-  token: string,
-): Promise<MemberCaller> {
-  const now = clock.now();
-  const sessionHash = hashToken(token);
-  const { rows } = await sql<Omit<MemberCaller, 'sessionHash'> & { expiresAt: Date }>`
-    select session.member_id, session.expires_at,
+interface SessionRow extends MemberCaller {
+  expiresAt: Date;
+}
+
+async function findSessions(
+  db: Database,
+  sessionHashes: readonly Buffer[],
+): Promise<(SessionRow | undefined)[]> {
+  const { rows } = await sql<SessionRow>`
+    select session.token_hash as session_hash, session.member_id, session.expires_at,
       member.participant_id, member.favourite_store_id, member.postcode,
       card.id as card_id, card.number as card_number, card.status as card_status
     from session
     join member on member.id = session.member_id
     join card on card.member_id = session.member_id
-    where session.token_hash = ${sessionHash} and member.deletion_requested_at is null
+    where session.token_hash = any(${buildBatchArray(sessionHashes, 'bytea')})
+      and member.deletion_requested_at is null
   `.execute(db);
+  return sessionHashes.map(sessionHash => rows.find(row => row.sessionHash.equals(sessionHash)));
+}
 
-  const [session] = rows;
-  if (!session || session.expiresAt <= now) {
-    throw new HttpError(401, 'unauthorized', 'Please sign in again.');
-  }
+/** Reads the database for every request, so a revoked session or a blocked card applies at once. */
+export function createMemberAuthenticator({
+  db,
+  clock,
+}: ServerContext): (token: string) => Promise<MemberCaller> {
+  const findSession = createBatchedQuery((hashes: readonly Buffer[]) => findSessions(db, hashes));
 
-  const renewedExpiry = addMilliseconds(now, SESSION_LIFETIME_MS);
-  if (addMilliseconds(session.expiresAt, SESSION_RENEWAL_INTERVAL_MS) < renewedExpiry) {
-    await db
-      .updateTable('session')
-      .set({ expiresAt: renewedExpiry })
-      .where('tokenHash', '=', sessionHash)
-      .execute();
-  }
-  return { ...session, sessionHash };
+  return async token => {
+    const now = clock.now();
+    const session = await findSession(hashToken(token));
+    if (!session || session.expiresAt <= now) {
+      throw new HttpError(401, 'unauthorized', 'Please sign in again.');
+    }
+
+    const renewedExpiry = addMilliseconds(now, SESSION_LIFETIME_MS);
+    if (addMilliseconds(session.expiresAt, SESSION_RENEWAL_INTERVAL_MS) < renewedExpiry) {
+      await db
+        .updateTable('session')
+        .set({ expiresAt: renewedExpiry })
+        .where('tokenHash', '=', session.sessionHash)
+        .execute();
+    }
+    return session;
+  };
 }
 
 export async function deleteSession(db: Database, sessionHash: Buffer): Promise<void> {

@@ -4,8 +4,8 @@ import { CARD_BLOCKED } from '@punnet/domain/card';
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { HttpError } from '../platform/http/httpError';
+import { activateSerials } from './activations';
 import { decodeToken } from './tokenFormat';
-import { activateSerial } from './tokens';
 
 const SCAN_LIFETIME_MS = 30 * MINUTE_MS;
 
@@ -40,7 +40,8 @@ export async function scanCard(
   }
 
   const now = clock.now();
-  if (!(await activateSerial(db, { cardId: card.id, serial: claims.serial }, now))) {
+  const [tokenState] = await activateSerials(db, [{ cardId: card.id, serial: claims.serial }], now);
+  if (!tokenState) {
     throw new HttpError(
       422,
       'token_expired',

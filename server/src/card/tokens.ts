@@ -8,37 +8,14 @@ import {
 import { sql } from 'kysely';
 
 import type { ServerContext } from '../platform/context';
+import { createBatchedQuery } from '../platform/database/batchedQuery';
 import type { Database } from '../platform/database/connection';
 import type { MemberCaller } from '../platform/http/callers';
 import { HttpError } from '../platform/http/httpError';
+import { activateSerials, type Activation, type TokenState } from './activations';
 import { decodeToken, encodeToken, generateSerial } from './tokenFormat';
 
 type CardIdentity = Pick<MemberCaller, 'cardId' | 'cardNumber'>;
-
-interface TokenState {
-  serial: number;
-  expiresAt: Date;
-}
-
-/**
- * Brings the successor into force, or confirms the token already in force. Resolves to undefined,
- * with nothing changed, for any other serial.
- */
-export async function activateSerial(
-  db: Database,
-  { cardId, serial }: { cardId: string; serial: number },
-  now: Date,
-): Promise<TokenState | undefined> {
-  const { rows } = await sql<TokenState>`
-    update card_token
-    set serial = ${serial},
-      expires_at = case when serial = ${serial}
-        then expires_at else ${addMilliseconds(now, CARD_TOKEN_LIFETIME_MS)} end
-    where card_id = ${cardId} and ${serial} in (serial, serial + 1) and expires_at > ${now}
-    returning serial, expires_at
-  `.execute(db);
-  return rows[0];
-}
 
 /** Issues a token if none is live. A live one is kept or replaced by its successor. */
 function issueToken(
@@ -70,36 +47,39 @@ function issueToken(
     .executeTakeFirstOrThrow();
 }
 
-async function activateToken(
-  { db, clock, settings }: ServerContext,
-  { cardId, cardNumber }: CardIdentity,
-  token: string,
-): Promise<TokenState> {
-  const claims = decodeToken(settings.appSecret, token);
-  const state =
-    claims?.cardNumber === cardNumber &&
-    (await activateSerial(db, { cardId, serial: claims.serial }, clock.now()));
-  if (!state) {
-    throw new HttpError(409, STALE_TOKEN, 'That code has been replaced by a newer one.');
-  }
-  return state;
-}
-
-export async function refreshCardToken(
+export function createTokenRefreshHandler(
   context: ServerContext,
-  card: CardIdentity,
-  { activate, keep }: TokenRequest,
-): Promise<TokenPair> {
-  const { serial, expiresAt } =
-    activate === undefined
-      ? await issueToken(context, card.cardId, keep ? 'keep' : 'rotate')
-      : await activateToken(context, card, activate);
-
+): (card: CardIdentity, request: TokenRequest) => Promise<TokenPair> {
+  const { db, clock } = context;
   const { appSecret } = context.settings;
-  return {
-    token: encodeToken(appSecret, { cardNumber: card.cardNumber, serial }),
-    next: encodeToken(appSecret, { cardNumber: card.cardNumber, serial: serial + 1 }),
-    expiresAt: expiresAt.toISOString(),
+  const activateSerial = createBatchedQuery((activations: readonly Activation[]) =>
+    activateSerials(db, activations, clock.now()),
+  );
+
+  async function activateToken(
+    { cardId, cardNumber }: CardIdentity,
+    token: string,
+  ): Promise<TokenState> {
+    const claims = decodeToken(appSecret, token);
+    const state =
+      claims?.cardNumber === cardNumber &&
+      (await activateSerial({ cardId, serial: claims.serial }));
+    if (!state) {
+      throw new HttpError(409, STALE_TOKEN, 'That code has been replaced by a newer one.');
+    }
+    return state;
+  }
+
+  return async (card, { activate, keep }) => {
+    const { serial, expiresAt } =
+      activate === undefined
+        ? await issueToken(context, card.cardId, keep ? 'keep' : 'rotate')
+        : await activateToken(card, activate);
+    return {
+      token: activate ?? encodeToken(appSecret, { cardNumber: card.cardNumber, serial }),
+      next: encodeToken(appSecret, { cardNumber: card.cardNumber, serial: serial + 1 }),
+      expiresAt: expiresAt.toISOString(),
+    };
   };
 }
 
