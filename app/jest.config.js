@@ -14,7 +14,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   transform: { '\\.svg$': '<rootDir>/scripts/jest-svg-transformer.js' },
   transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
-  fakeTimers: { enableGlobally: true },
+  // React's scheduler keeps the setImmediate that it finds at import, so that one must be real.
+  fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
   // The first test of a file also pays for compiling React Native.
   testTimeout: 120_000,
 };

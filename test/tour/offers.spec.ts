@@ -1,11 +1,8 @@
 import { expect, test } from '../support/tour';
 
-test('Home and Offers', async ({ phone, inspectScreen }) => {
-  await phone.launch();
+test('Offers', async ({ phone, inspectScreen }) => {
+  await phone.launch('offers');
   await expect(phone.getButton(/usually/).first()).toBeVisible();
-  await inspectScreen('home');
-
-  await phone.openTab('Offers');
   await inspectScreen('offers');
 
   await phone

@@ -120,7 +120,8 @@ const useStyles = createStyles(({ colors }) => ({
   sheet: {
     flexGrow: 1,
     gap: spacing.gutter,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.lg,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.page,

@@ -104,6 +104,15 @@ it('sends an undo to the server after its mark', async () => {
   await waitFor(() => expect(saveState.mock.calls).toEqual([['frozen'], ['unused']]));
 });
 
+it('shows a product again after an undo', async () => {
+  phone.api.handle(receiptRoutes.setUsageState, () => ({}));
+  await freezePrawns();
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('button', { name: 'King prawns, Tomorrow' })).toBeOnTheScreen();
+});
+
 it('restores a product and says why when its mark cannot be saved', async () => {
   phone.api.handle(receiptRoutes.setUsageState, () => {
     throw new Refusal(500, 'server_error');
