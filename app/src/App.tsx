@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { Deferred } from './components/Deferred';
 import { ToastProvider } from './components/Toast';
 import { CardProvider } from './features/card/CardProvider';
 import { ListProvider } from './features/list/ListProvider';
@@ -37,7 +38,9 @@ export function App({ services }: { services: Services }): ReactNode {
                   <AppNavigation />
                 </RecipeTimersProvider>
               </ListProvider>
-              <OfflineContentLoader />
+              <Deferred>
+                <OfflineContentLoader />
+              </Deferred>
             </CardProvider>
           </ToastProvider>
         </RuntimeProvider>

@@ -22,21 +22,23 @@ export function Picture({ image, size, tint, style }: PictureProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const apiUrl = useApiUrl();
-  const [loadedUri, setLoadedUri] = useState<string>();
+  const [failedUri, setFailedUri] = useState<string>();
   const uri = image && apiUrl + image[size];
+  const isMissing = uri === null || uri === failedUri;
   const hasHalo = tint !== undefined && size !== 'small';
 
   return (
     <View aria-hidden style={[styles.slot, tint && { backgroundColor: colors[tint] }, style]}>
       {hasHalo && <View style={styles.halo} />}
-      {loadedUri !== uri && <Drawing source={PlaceholderDrawing} width="40%" />}
+      {isMissing && <Drawing source={PlaceholderDrawing} width="40%" />}
       {uri !== null && (
         <Image
           // A recycled list row must not show its previous picture.
           key={uri}
           source={{ uri }}
           resizeMode={image?.isCutout ? 'contain' : 'cover'}
-          onLoad={() => setLoadedUri(uri)}
+          onError={() => setFailedUri(uri)}
+          onLoad={() => setFailedUri(undefined)}
           style={image?.isCutout ? styles.cutout : styles.photograph}
         />
       )}

@@ -19,11 +19,11 @@ export function MainTabs(): ReactNode {
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Offers" component={OffersScreen} />
-      <Tabs.Screen name="Card" component={CardScreen} />
-      <Tabs.Screen name="Kitchen" component={KitchenScreen} />
-      <Tabs.Screen name="List" component={ListScreen} />
+      <Tabs.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tabs.Screen name="Offers" getComponent={() => OffersScreen} />
+      <Tabs.Screen name="Card" getComponent={() => CardScreen} />
+      <Tabs.Screen name="Kitchen" getComponent={() => KitchenScreen} />
+      <Tabs.Screen name="List" getComponent={() => ListScreen} />
     </Tabs.Navigator>
   );
 }

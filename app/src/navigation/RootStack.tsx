@@ -35,6 +35,7 @@ import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// With Metro's inline requires, `getComponent` loads a screen's modules when it first opens.
 export function RootStack({
   initialRouteName,
 }: {
@@ -47,40 +48,44 @@ export function RootStack({
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-      <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ animation: 'fade' }} />
-      <Stack.Screen name="Authentication" component={AuthenticationScreen} />
-      <Stack.Screen name="Offer" component={OfferScreen} />
-      <Stack.Screen name="Product" component={ProductScreen} />
-      <Stack.Screen name="Receipts" component={ReceiptsScreen} />
-      <Stack.Screen name="Receipt" component={ReceiptScreen} />
-      <Stack.Screen name="UseFirst" component={UseFirstScreen} />
-      <Stack.Screen name="Rewards" component={RewardsScreen} />
-      <Stack.Screen name="Reward" component={RewardScreen} />
-      <Stack.Screen name="PointsHistory" component={PointsHistoryScreen} />
-      <Stack.Screen name="Draws" component={DrawsScreen} />
-      <Stack.Screen name="Draw" component={DrawScreen} />
-      <Stack.Screen name="DrawRules" component={DrawRulesScreen} />
+      <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+      <Stack.Screen
+        name="Welcome"
+        getComponent={() => WelcomeScreen}
+        options={{ animation: 'fade' }}
+      />
+      <Stack.Screen name="Authentication" getComponent={() => AuthenticationScreen} />
+      <Stack.Screen name="Offer" getComponent={() => OfferScreen} />
+      <Stack.Screen name="Product" getComponent={() => ProductScreen} />
+      <Stack.Screen name="Receipts" getComponent={() => ReceiptsScreen} />
+      <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
+      <Stack.Screen name="UseFirst" getComponent={() => UseFirstScreen} />
+      <Stack.Screen name="Rewards" getComponent={() => RewardsScreen} />
+      <Stack.Screen name="Reward" getComponent={() => RewardScreen} />
+      <Stack.Screen name="PointsHistory" getComponent={() => PointsHistoryScreen} />
+      <Stack.Screen name="Draws" getComponent={() => DrawsScreen} />
+      <Stack.Screen name="Draw" getComponent={() => DrawScreen} />
+      <Stack.Screen name="DrawRules" getComponent={() => DrawRulesScreen} />
       <Stack.Screen
         name="BasketPicker"
-        component={BasketPickerScreen}
+        getComponent={() => BasketPickerScreen}
         // Swiping back from anywhere would compete with swiping a card.
         options={{ fullScreenGestureEnabled: false }}
       />
-      <Stack.Screen name="ClaimPrize" component={ClaimPrizeScreen} />
-      <Stack.Screen name="Recipe" component={RecipeScreen} />
-      <Stack.Screen name="RecipePlayback" component={RecipePlaybackScreen} />
-      <Stack.Screen name="RelatedRecipes" component={RelatedRecipesScreen} />
-      <Stack.Screen name="Stores" component={StoresScreen} />
-      <Stack.Screen name="Store" component={StoreScreen} />
-      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      <Stack.Screen name="Quiz" component={QuizScreen} />
-      <Stack.Screen name="Game" component={GameScreen} />
-      <Stack.Screen name="StorePicker" component={StorePickerScreen} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="Rules" component={RulesScreen} />
-      <Stack.Screen name="PrivacyNotice" component={PrivacyNoticeScreen} />
+      <Stack.Screen name="ClaimPrize" getComponent={() => ClaimPrizeScreen} />
+      <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
+      <Stack.Screen name="RecipePlayback" getComponent={() => RecipePlaybackScreen} />
+      <Stack.Screen name="RelatedRecipes" getComponent={() => RelatedRecipesScreen} />
+      <Stack.Screen name="Stores" getComponent={() => StoresScreen} />
+      <Stack.Screen name="Store" getComponent={() => StoreScreen} />
+      <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+      <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+      <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
+      <Stack.Screen name="Game" getComponent={() => GameScreen} />
+      <Stack.Screen name="StorePicker" getComponent={() => StorePickerScreen} />
+      <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+      <Stack.Screen name="Rules" getComponent={() => RulesScreen} />
+      <Stack.Screen name="PrivacyNotice" getComponent={() => PrivacyNoticeScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,4 @@
-import { createSearchMatcher, normalizeSearchText } from '../search';
+import { createSearchMatcher, memoizeSearchText } from '../search';
 import type { Department, Product, ProductSummary } from './schemas';
 
 export interface ProductFilter {
@@ -11,6 +11,8 @@ export function isInSeason(product: Pick<Product, 'seasonMonths'>, month: number
   return product.seasonMonths.includes(month);
 }
 
+const getSearchText = memoizeSearchText(({ name, origin }: ProductSummary) => `${name} ${origin}`);
+
 export function filterProducts<Item extends ProductSummary>(
   products: readonly Item[],
   { department, q }: ProductFilter,
@@ -18,7 +20,5 @@ export function filterProducts<Item extends ProductSummary>(
   const matchesQuery = createSearchMatcher(q ?? '');
   return products
     .filter(product => !department || product.department === department)
-    .filter(
-      product => !q || matchesQuery(normalizeSearchText(`${product.name} ${product.origin}`)),
-    );
+    .filter(product => !q || matchesQuery(getSearchText(product)));
 }

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy.js';
 
 import { isInSeason } from '../products';
-import { createSearchMatcher, normalizeSearchText } from '../search';
+import { createSearchMatcher, memoizeSearchText } from '../search';
 import type { Course, Recipe } from './schemas';
 
 interface RecipeFilter {
@@ -9,9 +9,10 @@ interface RecipeFilter {
   q?: string;
 }
 
-function getSearchText({ title, ingredients }: Recipe): string {
-  return normalizeSearchText([title, ...ingredients.map(({ name }) => name)].join(' '));
-}
+const getSearchTitle = memoizeSearchText((recipe: Recipe) => recipe.title);
+const getSearchText = memoizeSearchText(({ title, ingredients }: Recipe) =>
+  [title, ...ingredients.map(({ name }) => name)].join(' '),
+);
 
 /** Searches titles and ingredients. Recipes that match by title come first. */
 export function filterRecipes(recipes: readonly Recipe[], { course, q }: RecipeFilter): Recipe[] {
@@ -21,7 +22,7 @@ export function filterRecipes(recipes: readonly Recipe[], { course, q }: RecipeF
   }
   const matchesQuery = createSearchMatcher(q);
   const matches = courseRecipes.filter(recipe => matchesQuery(getSearchText(recipe)));
-  return sortBy(matches, recipe => !matchesQuery(normalizeSearchText(recipe.title)));
+  return sortBy(matches, recipe => !matchesQuery(getSearchTitle(recipe)));
 }
 
 /** The recipes in season, shortest season first, then those that suit the whole year. */

@@ -13,3 +13,18 @@ export function createSearchMatcher(query: string): (normalizedText: string) => 
   const words = normalizeSearchText(query).split(' ');
   return normalizedText => words.every(word => normalizedText.includes(word));
 }
+
+/** Normalizes an item's text once rather than on every keystroke. Items must not be mutated. */
+export function memoizeSearchText<Item extends object>(
+  getText: (item: Item) => string,
+): (item: Item) => string {
+  const textsByItem = new WeakMap<Item, string>();
+  return item => {
+    let text = textsByItem.get(item);
+    if (text === undefined) {
+      text = normalizeSearchText(getText(item));
+      textsByItem.set(item, text);
+    }
+    return text;
+  };
+}

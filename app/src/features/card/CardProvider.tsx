@@ -30,27 +30,31 @@ export function useCard(): CardState {
   return useRequiredContext(CardContext, 'CardProvider');
 }
 
-function useCardStore(): CardStore | undefined {
+function useCardStore(): { store: CardStore | undefined; isLaunching: boolean } {
   const runtime = useRuntime();
   const memberId = useMember()?.id;
   const [store, setStore] = useState<CardStore>();
+  const [isLaunching, setIsLaunching] = useState(memberId !== undefined);
 
   useEffect(() => {
     if (!memberId) {
       return;
     }
-    void loadCardStore(runtime, memberId).then(setStore);
+    void loadCardStore(runtime, memberId).then(loadedStore => {
+      setStore(loadedStore);
+      setIsLaunching(false);
+    });
     return () => setStore(undefined);
   }, [runtime, memberId]);
 
   const memberStore = store?.memberId === memberId ? store : undefined;
   useEffect(() => memberStore?.dispose, [memberStore]);
-  return memberStore;
+  return { store: memberStore, isLaunching };
 }
 
 /** Keeps the member's card fresh on every screen, so that it is ready before the checkout. */
 export function CardProvider({ children }: { children: ReactNode }): ReactNode {
-  const store = useCardStore();
+  const { store, isLaunching } = useCardStore();
   const card = useDeviceValue(store?.card ?? NULL_VALUE);
   const token = useDeviceValue(store?.token ?? NULL_VALUE);
   const isOnline = useIsOnline();
@@ -78,5 +82,6 @@ export function CardProvider({ children }: { children: ReactNode }): ReactNode {
     () => ({ card, token, error, refresh, refreshPoints }),
     [card, token, error, refresh, refreshPoints],
   );
-  return <CardContext value={state}>{children}</CardContext>;
+  // The splash screen covers this read, so that no screen's work is queued ahead of the card.
+  return isLaunching ? null : <CardContext value={state}>{children}</CardContext>;
 }

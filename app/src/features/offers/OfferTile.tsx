@@ -1,6 +1,6 @@
 import type { Offer } from '@punnet/domain/offers';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PictureTile } from '../../components/PictureTile';
@@ -16,7 +16,7 @@ interface OfferTileProps {
   storeId?: string;
 }
 
-export function OfferTile({ offer, storeId }: OfferTileProps): ReactNode {
+export const OfferTile = memo(function OfferTile({ offer, storeId }: OfferTileProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useChain();
   const navigation = useNavigation();
@@ -40,4 +40,4 @@ export function OfferTile({ offer, storeId }: OfferTileProps): ReactNode {
       <OfferPrice offer={offer} />
     </PictureTile>
   );
-}
+});

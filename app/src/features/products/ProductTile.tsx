@@ -1,7 +1,7 @@
 import { getMonth } from '@punnet/domain/calendar';
 import { isInSeason, type Product } from '@punnet/domain/products';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
@@ -9,7 +9,7 @@ import { PictureTile } from '../../components/PictureTile';
 import { useChainToday } from '../../services/useServerTime';
 import { formatOriginAndUnit } from './productText';
 
-export function ProductTile({ product }: { product: Product }): ReactNode {
+export const ProductTile = memo(function ProductTile({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const month = getMonth(useChainToday());
@@ -24,4 +24,4 @@ export function ProductTile({ product }: { product: Product }): ReactNode {
       onPress={() => navigation.navigate('Product', { productId: product.id })}
     />
   );
-}
+});

@@ -1,13 +1,13 @@
 import type { Recipe } from '@punnet/domain/recipes';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { PictureTile } from '../../components/PictureTile';
 import { formatMinutes } from './recipeText';
 
-export function RecipeTile({ recipe }: { recipe: Recipe }): ReactNode {
+export const RecipeTile = memo(function RecipeTile({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const course = t(`recipes.courses.${recipe.course}`);
@@ -24,4 +24,4 @@ export function RecipeTile({ recipe }: { recipe: Recipe }): ReactNode {
       onPress={() => navigation.navigate('Recipe', { recipeId: recipe.id })}
     />
   );
-}
+});

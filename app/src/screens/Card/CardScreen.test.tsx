@@ -25,6 +25,19 @@ it('maximizes the brightness and keeps the screen awake', async () => {
   expect(phone.device.getState()).toMatchObject({ isBrightnessMaximized: true, isKeptAwake: true });
 });
 
+it('shows the stored code without waiting for the network or the stored catalogue', async () => {
+  await openCard();
+  screen.unmount();
+  const { storage } = phone.services;
+  const { getItem } = storage;
+  storage.getItem = key => (key.startsWith('content/') ? new Promise(() => {}) : getItem(key));
+  phone.device.setState({ network: 'hanging' });
+
+  await openCard();
+
+  expect(getShownToken()).toContain(TEST_CARD.number);
+});
+
 it('restores both on leaving the tab', async () => {
   await openCard();
 

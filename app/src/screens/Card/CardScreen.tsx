@@ -3,6 +3,7 @@ import PadlockDrawing from '@punnet/brand/drawings/padlock.svg';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '../../components/Deferred';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen, ScrollBody } from '../../components/Screen';
@@ -42,12 +43,14 @@ function CardContent(): ReactNode {
       ) : (
         <CardTicket card={card} />
       )}
-      <NewReceiptCard />
-      <VoucherProgress points={card.points} />
-      <ShortcutRow>
-        <RewardsShortcut />
-        <ReceiptsShortcut />
-      </ShortcutRow>
+      <Deferred>
+        <NewReceiptCard />
+        <VoucherProgress points={card.points} />
+        <ShortcutRow>
+          <RewardsShortcut />
+          <ReceiptsShortcut />
+        </ShortcutRow>
+      </Deferred>
     </ScrollBody>
   );
 }

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Deferred } from '../../components/Deferred';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { ShortcutRow } from '../../components/ShortcutTile';
@@ -55,18 +56,20 @@ export function HomeScreen(): ReactNode {
             {member ? <OffersSection /> : <JoinBanner />}
           </IsolatedSections>
         </Column>
-        <IsolatedSections>
-          <PrizesSection />
-          <UseFirstSection />
-          {member && (
-            <ShortcutRow>
-              <RewardsShortcut />
-              <ReceiptsShortcut />
-            </ShortcutRow>
-          )}
-          <SeasonalRecipesSection />
-          <NearestStoreCard />
-        </IsolatedSections>
+        <Deferred>
+          <IsolatedSections>
+            <PrizesSection />
+            <UseFirstSection />
+            {member && (
+              <ShortcutRow>
+                <RewardsShortcut />
+                <ReceiptsShortcut />
+              </ShortcutRow>
+            )}
+            <SeasonalRecipesSection />
+            <NearestStoreCard />
+          </IsolatedSections>
+        </Deferred>
       </ScrollBody>
     </Screen>
   );

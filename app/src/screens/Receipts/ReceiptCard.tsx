@@ -2,7 +2,7 @@ import { radii, spacing } from '@punnet/brand/tokens';
 import { formatDate, formatInstant } from '@punnet/domain/format';
 import type { ReceiptSummary } from '@punnet/domain/receipts';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,11 @@ function DateBadge({ date }: { date: string }): ReactNode {
   );
 }
 
-export function ReceiptCard({ receipt }: { receipt: ReceiptSummary }): ReactNode {
+export const ReceiptCard = memo(function ReceiptCard({
+  receipt,
+}: {
+  receipt: ReceiptSummary;
+}): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatMoney } = useChain();
@@ -59,7 +63,7 @@ export function ReceiptCard({ receipt }: { receipt: ReceiptSummary }): ReactNode
       </Column>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   card: {

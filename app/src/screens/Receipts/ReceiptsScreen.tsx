@@ -24,11 +24,11 @@ function renderReceipt(
   receipt: ReceiptSummary,
   previous: ReceiptSummary | undefined,
 ): ReactElement {
-  const month = formatDate(receipt.purchasedOn, 'monthYear');
-  const startsMonth = !previous || formatDate(previous.purchasedOn, 'monthYear') !== month;
+  const month = receipt.purchasedOn.slice(0, 'YYYY-MM'.length);
+  const startsMonth = !previous?.purchasedOn.startsWith(month);
   return (
     <View style={styles.row}>
-      {startsMonth && <SectionHeader title={month} />}
+      {startsMonth && <SectionHeader title={formatDate(receipt.purchasedOn, 'monthYear')} />}
       <ReceiptCard receipt={receipt} />
     </View>
   );
