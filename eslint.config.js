@@ -89,7 +89,11 @@ export default defineConfig(
     files: ['**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'vitest.config.ts'],
     extends: [typescript.configs.recommendedTypeCheckedOnly],
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: {
+      parserOptions: {
+        project: ['tsconfig.json', 'app/tsconfig.json', 'dev/src/phone/tsconfig.json'],
+      },
+    },
     plugins: { 'import-x': importX },
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],

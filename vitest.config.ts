@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // More than two cores' worth, since these tests mostly wait for PostgreSQL and the job queue.
+    maxWorkers: 3,
     projects: [
       {
         test: { name: 'unit', include: ['{brand,domain}/src/**/*.test.ts'], isolate: false },

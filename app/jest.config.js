@@ -10,6 +10,7 @@ const untranspiledPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  maxWorkers: 2,
   roots: ['<rootDir>/src'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   transform: { '\\.svg$': '<rootDir>/scripts/jest-svg-transformer.js' },
