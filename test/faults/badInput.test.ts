@@ -1,3 +1,4 @@
+import { productRoutes } from '@punnet/domain/products';
 import { cp } from 'node:fs/promises';
 
 import { DEMO_MEMBER_EMAIL } from '@punnet/dev/demo/demoIds';
@@ -69,7 +70,9 @@ async function createCallers(memberId) {
 async function createFieldValues(till) {
   const shopper = await createTestMember(server);
   const { imageKey } = await server.db.selectFrom('product').select('imageKey').executeTakeFirst();
+  const manifest = await server.guest.call(productRoutes.getManifest);
   return {
+    hash: manifest.body.chunkHashes[0],
     cardNumber: shopper.cardNumber,
     scanId: await scanTestCard(till, shopper),
     rewardId: await createTestReward(server, shopper),
