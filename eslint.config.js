@@ -73,7 +73,8 @@ export default defineConfig(
   js.configs.recommended,
   {
     files: ['**/*.{js,mjs,cjs}'],
-    languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
+    // ESLint's own parser does not count JSX as a use of a variable.
+    languageOptions: { globals: globals.node, parser: typescript.parser },
   },
   {
     files: ['**/*.{ts,tsx}'],
