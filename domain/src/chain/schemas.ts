@@ -6,6 +6,8 @@ export const chainSettingsSchema = z.object({
   timeZone: z.string(),
   /** The legal name of the company that runs the programme and promotes its draws. */
   companyName: z.string(),
+  /** The address for privacy requests. Empty if the chain has set none. */
+  contactEmail: z.string(),
   centsPerPoint: z.int(),
   pointsPerVoucher: z.int(),
   voucherValueCents: z.int(),
@@ -17,6 +19,7 @@ export const DEFAULT_CHAIN_SETTINGS: ChainSettings = {
   currency: 'EUR',
   timeZone: 'Europe/Paris',
   companyName: 'Punnet',
+  contactEmail: '',
   centsPerPoint: 100,
   pointsPerVoucher: 500,
   voucherValueCents: 500,

@@ -59,6 +59,7 @@ const dataVariablesSchema = z.object({
     .refine(isTimeZone, 'must be an IANA time zone such as Europe/Paris')
     .default(DEFAULT_CHAIN_SETTINGS.timeZone),
   COMPANY_NAME: z.string().default(DEFAULT_CHAIN_SETTINGS.companyName),
+  CONTACT_EMAIL: z.email('must be an e-mail address').default(DEFAULT_CHAIN_SETTINGS.contactEmail),
   CENTS_PER_POINT: createCountSchema(DEFAULT_CHAIN_SETTINGS.centsPerPoint),
   POINTS_PER_VOUCHER: createCountSchema(DEFAULT_CHAIN_SETTINGS.pointsPerVoucher),
   VOUCHER_VALUE_CENTS: createCountSchema(DEFAULT_CHAIN_SETTINGS.voucherValueCents),
@@ -125,6 +126,7 @@ export function parseDataSettings(environment: Environment): DataSettings {
       currency: variables.CURRENCY,
       timeZone: variables.TIME_ZONE,
       companyName: variables.COMPANY_NAME,
+      contactEmail: variables.CONTACT_EMAIL,
       centsPerPoint: variables.CENTS_PER_POINT,
       pointsPerVoucher: variables.POINTS_PER_VOUCHER,
       voucherValueCents: variables.VOUCHER_VALUE_CENTS,

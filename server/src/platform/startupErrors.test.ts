@@ -26,6 +26,12 @@ it('names an invalid setting and its expected form', () => {
   );
 });
 
+it('refuses a CONTACT_EMAIL that is not an address', () => {
+  expect(() => parseSettings({ CONTACT_EMAIL: 'privacy' })).toThrow(
+    'CONTACT_EMAIL must be an e-mail address',
+  );
+});
+
 it('explains an unreachable database', async () => {
   const { http, port } = await listenOnFreePort();
   await http.close();
