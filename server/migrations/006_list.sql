@@ -10,8 +10,8 @@ create table list_item (
   recipe_id uuid,
   deleted boolean not null,
   updated_at timestamptz not null,
-  -- The latest future timestamp that the server replaced with its own time.
-  skewed_updated_at timestamptz,
+  -- The last future timestamps that the server replaced with its own time.
+  skewed_timestamps timestamptz[] not null default '{}',
   primary key (member_id, id)
 );
 create index on list_item (member_id) where not deleted;

@@ -1,12 +1,15 @@
+import sortBy from 'lodash/sortBy.js';
+
 import { MINUTE_MS } from '../calendar';
 import { getNextTimestamp, isNewerVersion } from './merge';
 import type { ListItem, SentListItem } from './schemas';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+const MAX_SKEWED_TIMESTAMP_COUNT = 20;
 
 export interface ServerListItem extends ListItem {
-  /** The latest future `updatedAt` that the server replaced, by which it recognises a retry. */
-  skewedUpdatedAt: string | null;
+  /** The last future `updatedAt` values that the server replaced, in order of arrival. */
+  skewedTimestamps: Date[];
 }
 
 function resolveProductId(sent: SentListItem, stored: ListItem | undefined): string | null {
@@ -22,18 +25,28 @@ function acceptItem(
   stored: ServerListItem | undefined,
   now: number,
 ): ServerListItem | null {
-  const skewedUpdatedAt = stored?.skewedUpdatedAt ?? null;
-  const item = { ...sent, productId: resolveProductId(sent, stored), skewedUpdatedAt };
+  const skewedTimestamps = stored?.skewedTimestamps ?? [];
+  const item = { ...sent, productId: resolveProductId(sent, stored), skewedTimestamps };
   const sentTime = Date.parse(sent.updatedAt);
-  const lastSkewedTime = skewedUpdatedAt ? Date.parse(skewedUpdatedAt) : 0;
+  const skewedTimes = skewedTimestamps.map(timestamp => timestamp.getTime());
 
-  if (sentTime > now + MAX_CLOCK_SKEW_MS) {
-    const updatedAt = getNextTimestamp(now, [stored?.updatedAt]);
-    return sentTime > lastSkewedTime
-      ? { ...item, updatedAt, skewedUpdatedAt: sent.updatedAt }
-      : null;
+  const isRetry = skewedTimes.includes(sentTime);
+  if (isRetry) {
+    return null;
   }
-  return sentTime !== lastSkewedTime && isNewerVersion(item, stored) ? item : null;
+  if (sentTime <= now + MAX_CLOCK_SKEW_MS) {
+    return isNewerVersion(item, stored) ? item : null;
+  }
+
+  // A delayed request must not undo a deletion that the same fast clock stamped later.
+  if (stored?.deleted && sentTime < (skewedTimes.at(-1) ?? 0)) {
+    return null;
+  }
+  return {
+    ...item,
+    updatedAt: getNextTimestamp(now, [stored?.updatedAt]),
+    skewedTimestamps: [...skewedTimestamps, new Date(sentTime)].slice(-MAX_SKEWED_TIMESTAMP_COUNT),
+  };
 }
 
 /** The rows to write for a request. An edit dated in the future counts as made on arrival. */
@@ -44,7 +57,7 @@ export function acceptSentItems(
 ): ServerListItem[] {
   const storedById = new Map(storedItems.map(item => [item.id, item]));
   const acceptedById = new Map<string, ServerListItem>();
-  for (const sent of sentItems) {
+  for (const sent of sortBy(sentItems, item => Date.parse(item.updatedAt))) {
     const accepted = acceptItem(sent, acceptedById.get(sent.id) ?? storedById.get(sent.id), now);
     if (accepted) {
       acceptedById.set(sent.id, accepted);

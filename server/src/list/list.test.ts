@@ -112,6 +112,31 @@ it.each([SECOND_MS, 2 * DAY_MS])(
   },
 );
 
+it('ignores the retry of an earlier edit from the future', async () => {
+  const firstEdit = { ...milk, updatedAt: getTimestamp(DAY_MS) };
+  await syncItems([firstEdit]);
+  await syncItems([{ ...milk, deleted: true, updatedAt: getTimestamp(DAY_MS + SECOND_MS) }]);
+  server.clock.advance(2 * DAY_MS);
+
+  expect(await syncItems([firstEdit])).toMatchObject([{ deleted: true }]);
+});
+
+it('keeps a deletion from the future that overtook an earlier edit', async () => {
+  await syncItems([{ ...milk, deleted: true, updatedAt: getTimestamp(DAY_MS + SECOND_MS) }]);
+
+  const items = await syncItems([{ ...milk, updatedAt: getTimestamp(DAY_MS) }]);
+
+  expect(items).toMatchObject([{ deleted: true }]);
+});
+
+it('accepts an edit from a fast clock after one from a faster clock', async () => {
+  await syncItems([{ ...milk, updatedAt: getTimestamp(365 * DAY_MS) }]);
+
+  const items = await syncItems([{ ...milk, checked: true, updatedAt: getTimestamp(DAY_MS) }]);
+
+  expect(items).toMatchObject([{ checked: true }]);
+});
+
 it("neither shows nor changes another member's item", async () => {
   const otherMember = await createTestMember(server);
   await syncItems([milk]);

@@ -16,11 +16,7 @@ import type { DB } from '../platform/database/schema.generated';
 import { HttpError } from '../platform/http/httpError';
 
 function convertRow({ memberId: _memberId, ...row }: Selectable<DB['listItem']>): ServerListItem {
-  return {
-    ...row,
-    updatedAt: row.updatedAt.toISOString(),
-    skewedUpdatedAt: row.skewedUpdatedAt?.toISOString() ?? null,
-  };
+  return { ...row, updatedAt: row.updatedAt.toISOString() };
 }
 
 /** Includes every tombstone. */
@@ -57,7 +53,6 @@ async function upsertItems(db: Database, memberId: string, items: ServerListItem
         memberId,
         // PostgreSQL accepts fewer UTC offsets, and keeps more decimals, than `Date`.
         updatedAt: new Date(item.updatedAt),
-        skewedUpdatedAt: item.skewedUpdatedAt && new Date(item.skewedUpdatedAt),
       })),
     )
     .onConflict(conflict =>
@@ -69,7 +64,7 @@ async function upsertItems(db: Database, memberId: string, items: ServerListItem
         recipeId: builder.ref('excluded.recipeId'),
         deleted: builder.ref('excluded.deleted'),
         updatedAt: builder.ref('excluded.updatedAt'),
-        skewedUpdatedAt: builder.ref('excluded.skewedUpdatedAt'),
+        skewedTimestamps: builder.ref('excluded.skewedTimestamps'),
       })),
     )
     .execute();
