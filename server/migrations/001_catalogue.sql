@@ -53,7 +53,7 @@ create table product (
 -- Every code and label by which a till names a product, product.code included.
 create table product_alias (
   kind product_alias_kind not null,
-  value text not null,
+  value text not null check (value <> ''),
   product_id uuid not null references product on delete cascade,
   primary key (kind, value)
 );

@@ -3,9 +3,16 @@ import { z } from 'zod';
 import { createTextSchema } from '../api';
 import { centsInputSchema, createRequiredTextSchema } from '../forms';
 import { imageKeySchema } from '../media';
+import { normalizeSearchText } from '../search';
 import { DEPARTMENTS, productAdviceSchema, storagePlaceSchema } from './schemas';
 
 const productCodeSchema = createRequiredTextSchema(40, 'Enter the product’s code.');
+
+// A label of only punctuation normalizes to '', which is the label of every unlabelled line.
+const tillLabelSchema = createTextSchema(200).refine(
+  label => normalizeSearchText(label) !== '',
+  'Give this label a letter or a digit, or remove it.',
+);
 
 function createCountSchema(min: number, max: number): z.ZodInt {
   return z.int(`Enter a whole number from ${min} to ${max}.`).min(min).max(max);
@@ -35,8 +42,6 @@ export const productInputSchema = z.object({
   isArchived: z.boolean('Choose yes or no.'),
   /** Other codes and labels by which tills name this product. */
   alternateCodes: z.array(productCodeSchema).max(200, 'Use at most 200 codes.'),
-  tillLabels: z
-    .array(createRequiredTextSchema(200, 'Fill in or remove this label.'))
-    .max(200, 'Use at most 200 labels.'),
+  tillLabels: z.array(tillLabelSchema).max(200, 'Use at most 200 labels.'),
 });
 export type ProductInput = z.infer<typeof productInputSchema>;

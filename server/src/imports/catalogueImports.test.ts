@@ -13,6 +13,12 @@ describe('products', () => {
   const HEADER = 'code,name,department,unit,price,alternate_codes,till_labels';
   const importProducts = (...lines: string[]) => importFile(server, 'products', lines);
 
+  test('a till label of only punctuation is refused', async () => {
+    const { errors } = await importProducts(HEADER, '0042,Figs,Produce,kg,6.50,,FIGUE|-');
+
+    expect(errors).toMatchObject([{ row: 2, column: 'till_labels' }]);
+  });
+
   test('a new product is saved with its codes and labels', async () => {
     await importProducts(HEADER, '0042,Figs,Produce,Kg.,6.50,942|943,FIGUE NOIRE');
 
