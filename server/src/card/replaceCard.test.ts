@@ -42,12 +42,14 @@ it('credits receipts posted to every number that the card has had', async () => 
   expect((await member.call(cardRoutes.getCard)).body.points).toBe(3);
 });
 
-it("refuses the old card's QR code", async () => {
+it("refuses the old card's QR code as expired", async () => {
   const { token } = (await member.call(cardRoutes.refreshToken)).body;
 
   await replaceMemberCard();
 
-  expect((await till.call(tillRoutes.validateCard, { body: { token } })).status).toBe(422);
+  expect((await till.call(tillRoutes.validateCard, { body: { token } })).body.code).toBe(
+    'token_expired',
+  );
 });
 
 it('refuses to spend a reward with a scan of the old card', async () => {

@@ -5,6 +5,7 @@ import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { HttpError } from '../platform/http/httpError';
 import { activateSerials } from './activations';
+import { selectCardIdByNumber } from './cards';
 import { decodeToken } from './tokenFormat';
 
 const SCAN_LIFETIME_MS = 30 * MINUTE_MS;
@@ -15,6 +16,11 @@ export interface Scan {
   cardNumber: string;
   firstName: string;
   points: number;
+}
+
+function createTokenExpiredError(): HttpError {
+  const message = 'This code is out of date. Open My Card to get a new one.';
+  return new HttpError(422, 'token_expired', message, 'token');
 }
 
 /** Checks a token that a till read, and records the scan. Throws 422 with the reason otherwise. */
@@ -31,23 +37,23 @@ export async function scanCard(
   const card = await db
     .selectFrom('card')
     .innerJoin('member', 'member.id', 'card.memberId')
-    .select(['card.id', 'card.memberId', 'card.status', 'card.points', 'member.firstName'])
-    .where('card.number', '=', claims.cardNumber)
+    .select(['card.id', 'card.memberId', 'card.number', 'card.status', 'card.points'])
+    .select('member.firstName')
+    .where('card.id', '=', selectCardIdByNumber(claims.cardNumber))
     .where('member.deletionRequestedAt', 'is', null)
     .executeTakeFirst();
   if (card?.status !== 'active') {
     throw new HttpError(422, CARD_BLOCKED, 'This card is unavailable.', 'token');
   }
+  const isReplaced = card.number !== claims.cardNumber;
+  if (isReplaced) {
+    throw createTokenExpiredError();
+  }
 
   const now = clock.now();
   const [tokenState] = await activateSerials(db, [{ cardId: card.id, serial: claims.serial }], now);
   if (!tokenState) {
-    throw new HttpError(
-      422,
-      'token_expired',
-      'This code is out of date. Open My Card to get a new one.',
-      'token',
-    );
+    throw createTokenExpiredError();
   }
 
   const scan = await db
