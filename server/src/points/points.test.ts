@@ -35,11 +35,11 @@ async function listRewards(query) {
   return (await member.call(rewardRoutes.listRewards, { query })).body.items;
 }
 
-async function spendAnyVoucher() {
+async function spendAnyVoucher(reference = uniqueId('sale')) {
   const [voucher] = await listRewards({ status: 'available' });
   if (voucher) {
     const scanId = await scanTestCard(till, member);
-    const body = { scanId, rewardId: voucher.id, reference: uniqueId('sale') };
+    const body = { scanId, rewardId: voucher.id, reference };
     expect((await till.call(tillRoutes.redeemReward, { body })).status).toBeLessThan(500);
   }
 }
@@ -96,6 +96,17 @@ it('leaves a debt when the voucher was spent before the refund', async () => {
   await postAmount(-50_000);
 
   expect((await getHistory()).points).toBe(-500);
+});
+
+it('covers a debt with the voucher that a cancelled sale gives back', async () => {
+  await postAmount(50_000);
+  await spendAnyVoucher('S');
+  await postAmount(-50_000);
+
+  await till.call(tillRoutes.cancelSale, { params: { reference: 'S' } });
+
+  expect(await listRewards()).toEqual([]);
+  expect((await getHistory()).points).toBe(0);
 });
 
 it('leaves no debt when the voucher expired unspent before the refund', async () => {

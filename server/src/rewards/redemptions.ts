@@ -75,14 +75,30 @@ export function redeemReward(
   });
 }
 
-/** Gives back a sale's rewards, and refuses its redemptions that are still on their way. */
-export async function cancelSale(db: Database, storeId: string, reference: string): Promise<void> {
-  await db.transaction().execute(async transaction => {
-    const sale = await upsertSale(transaction, { storeId, reference, isCancelled: true });
-    await transaction
-      .updateTable('reward')
-      .set({ usedAt: null, saleId: null })
-      .where('saleId', '=', sale.id)
-      .execute();
-  });
+/**
+ * Gives back a sale's rewards, and refuses its redemptions that are still on their way. Returns the
+ * ids of the owners' cards, which `transaction` then has locked.
+ */
+export async function cancelRedemptions(
+  transaction: Database,
+  storeId: string,
+  reference: string,
+): Promise<string[]> {
+  const sale = await upsertSale(transaction, { storeId, reference, isCancelled: true });
+  // Cards are locked before rewards, as a refund locks them.
+  const cards = await transaction
+    .selectFrom('card')
+    .select('id')
+    .where('memberId', 'in', eb =>
+      eb.selectFrom('reward').select('reward.memberId').where('saleId', '=', sale.id),
+    )
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  await transaction
+    .updateTable('reward')
+    .set({ usedAt: null, saleId: null })
+    .where('saleId', '=', sale.id)
+    .execute();
+  return cards.map(card => card.id);
 }

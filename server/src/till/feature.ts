@@ -5,9 +5,10 @@ import { getChainDate } from '../chain/chainDate';
 import { getOfferSchedule } from '../offers/offerSchedule';
 import type { Feature } from '../platform/feature';
 import { postReceipt } from '../receipts/postReceipt';
-import { cancelSale, redeemReward } from '../rewards/redemptions';
+import { redeemReward } from '../rewards/redemptions';
 import { listAvailableRewards } from '../rewards/rewards';
 import { getStore } from '../stores/stores';
+import { cancelSale } from './cancelSale';
 
 export const tillFeature: Feature = {
   registerRoutes(router, context) {
@@ -29,7 +30,7 @@ export const tillFeature: Feature = {
     });
 
     router.handle(tillRoutes.cancelSale, async ({ caller, params }) => {
-      await cancelSale(context.db, caller.storeId, params.reference);
+      await cancelSale(context, caller.storeId, params.reference);
       return {};
     });
 
