@@ -32,8 +32,8 @@ async function appendEntries(
 }
 
 /**
- * Turns a full balance into vouchers, or covers a negative one by withdrawing unspent vouchers.
- * `transaction` must have updated the card, and so hold its lock.
+ * Covers a negative balance by withdrawing unspent vouchers, and turns a full one into vouchers.
+ * `transaction` must hold the card's lock.
  */
 export async function settleBalance(
   { clock, settings: { chain } }: LedgerContext,
@@ -47,25 +47,24 @@ export async function settleBalance(
     .where('id', '=', cardId)
     .executeTakeFirstOrThrow();
 
-  if (points >= chain.pointsPerVoucher) {
-    const voucherCount = Math.floor(points / chain.pointsPerVoucher);
-    const vouchers = await grantPointsVouchers(transaction, { memberId, voucherCount }, chain, now);
-    const entries = vouchers.map(({ title, pointsCost }): NewEntry => ({
-      kind: 'voucher',
-      points: -pointsCost,
-      note: title,
-    }));
-    await appendEntries(transaction, cardId, entries, now);
-  } else if (points < 0) {
-    const voucherCount = Math.ceil(-points / chain.pointsPerVoucher);
-    const vouchers = await withdrawPointsVouchers(transaction, { memberId, voucherCount });
-    const entries = vouchers.map(({ title, pointsCost }): NewEntry => ({
-      kind: 'withdrawal',
-      points: pointsCost,
-      note: title,
-    }));
-    await appendEntries(transaction, cardId, entries, now);
+  const entries: NewEntry[] = [];
+  if (points < 0) {
+    const vouchers = await withdrawPointsVouchers(transaction, { memberId, debtPoints: -points });
+    for (const { title, pointsCost } of vouchers) {
+      entries.push({ kind: 'withdrawal', points: pointsCost, note: title });
+    }
   }
+
+  // A withdrawn voucher may have cost more points than `chain.pointsPerVoucher` is now.
+  const balance = points + sumBy(entries, 'points');
+  if (balance >= chain.pointsPerVoucher) {
+    const voucherCount = Math.floor(balance / chain.pointsPerVoucher);
+    const vouchers = await grantPointsVouchers(transaction, { memberId, voucherCount }, chain, now);
+    for (const { title, pointsCost } of vouchers) {
+      entries.push({ kind: 'voucher', points: -pointsCost, note: title });
+    }
+  }
+  await appendEntries(transaction, cardId, entries, now);
 }
 
 /** Adds or removes points. The member reads `reason` in their history. */

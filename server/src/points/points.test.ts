@@ -118,6 +118,23 @@ it('leaves no debt when the voucher expired unspent before the refund', async ()
   expect((await getHistory()).points).toBe(0);
 });
 
+it.each([
+  { pointsCost: 250, remainingCount: 0, points: -100 },
+  { pointsCost: 600, remainingCount: 1, points: 0 },
+])(
+  'withdraws vouchers at their earlier cost of $pointsCost points',
+  async ({ pointsCost, remainingCount, points }) => {
+    await Promise.all(
+      times(2, () => createTestReward(server, member, { source: 'loyalty', pointsCost })),
+    );
+
+    await postAmount(-60_000);
+
+    expect(await listRewards()).toHaveLength(remainingCount);
+    expect((await getHistory()).points).toBe(points);
+  },
+);
+
 it('records an adjustment with its reason, and settles the balance', async () => {
   const adjustment = { cardId: member.cardId, points: 520, reason: 'Forgotten card' };
 

@@ -1,7 +1,7 @@
 import { addDays, getLocalDate } from '@punnet/domain/calendar';
 import type { ChainSettings } from '@punnet/domain/chain';
 import { formatFaceValue } from '@punnet/domain/points';
-import type { NotNull } from 'kysely';
+import { type NotNull, sql } from 'kysely';
 import times from 'lodash/times.js';
 
 import type { Database } from '../platform/database/connection';
@@ -42,27 +42,35 @@ export function grantPointsVouchers(
     .execute();
 }
 
-/** Deletes up to `voucherCount` unspent points vouchers, newest first, expired ones included. */
-export function withdrawPointsVouchers(
+/** Deletes unspent points vouchers, newest first, expired ones included, to cover `debtPoints`. */
+export async function withdrawPointsVouchers(
   transaction: Database,
-  { memberId, voucherCount }: VoucherBatch,
+  { memberId, debtPoints }: { memberId: string; debtPoints: number },
 ): Promise<PointsVoucher[]> {
-  return transaction
-    .with('unspent', query =>
-      query
-        .selectFrom('reward')
-        .select('id')
-        .where('memberId', '=', memberId)
-        .where('pointsCost', 'is not', null)
-        .where('usedAt', 'is', null)
-        .orderBy('createdAt', 'desc')
-        .limit(voucherCount)
-        .forUpdate(),
-    )
-    .deleteFrom('reward')
-    .using('unspent')
-    .whereRef('reward.id', '=', 'unspent.id')
-    .returning(['title', 'pointsCost'])
+  const unspentVouchers = await transaction
+    .selectFrom('reward')
+    .select(['id', 'title', 'pointsCost'])
+    .where('memberId', '=', memberId)
+    .where('pointsCost', 'is not', null)
+    .where('usedAt', 'is', null)
+    .orderBy('createdAt', 'desc')
+    .forUpdate()
     .$narrowType<{ pointsCost: NotNull }>()
     .execute();
+
+  const vouchers = [];
+  let coveredPoints = 0;
+  for (const voucher of unspentVouchers) {
+    if (coveredPoints < debtPoints) {
+      vouchers.push(voucher);
+      coveredPoints += voucher.pointsCost;
+    }
+  }
+
+  const voucherIds = vouchers.map(voucher => voucher.id);
+  await transaction
+    .deleteFrom('reward')
+    .where(sql<boolean>`id = any(${voucherIds})`)
+    .execute();
+  return vouchers;
 }
