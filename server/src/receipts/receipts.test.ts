@@ -61,6 +61,23 @@ describe('a line', () => {
     expect(lines[0]).toMatchObject({ productId: null, product: null });
   });
 
+  it('finds a product that was entered with a whole scale barcode', async () => {
+    const product = await createTestProduct(server, { code: '2206105003023' });
+
+    const { lines } = await getReceipt(await postLines([{ code: '2206105004570' }]));
+
+    expect(lines[0].productId).toBe(product.id);
+  });
+
+  it('stays plain when the barcodes of two products start with its item code', async () => {
+    await createTestProduct(server, { code: '2000000000015' });
+    await createTestProduct(server, { code: '2000000000022' });
+
+    const { lines } = await getReceipt(await postLines([{ code: '2000000000039' }]));
+
+    expect(lines[0].productId).toBeNull();
+  });
+
   it('is linked by a code that is added later, in preference to its label', async () => {
     const id = await postLines([{ code: 'NEW', label: 'STEAK HACHE' }]);
 
