@@ -57,22 +57,22 @@ test('a range of months wraps past December', () => {
 
 describe('createCodeResolver', () => {
   const resolveCode = createCodeResolver(['000123', '045', '45', '07', '007']);
+  const resolveCsvCode = (text: string) =>
+    resolveCode({ text, isStoredAsText: false, mayHideLeadingZeros: false });
 
   test('restores the leading zeros of a known code', () => {
-    expect(resolveCode({ text: '123', mayHideLeadingZeros: false })).toBe('000123');
+    expect(resolveCsvCode('123')).toBe('000123');
   });
 
   test('prefers an exact match', () => {
-    expect(resolveCode({ text: '45', mayHideLeadingZeros: false })).toBe('45');
+    expect(resolveCsvCode('45')).toBe('45');
   });
 
   test('rejects a code that matches two known codes', () => {
-    expect(() => resolveCode({ text: '7', mayHideLeadingZeros: false })).toThrow('07 or 007');
+    expect(() => resolveCsvCode('7')).toThrow('07 or 007');
   });
 
   test('rejects a barcode in scientific notation', () => {
-    expect(() => resolveCode({ text: '3,01762E+12', mayHideLeadingZeros: false })).toThrow(
-      'shortened',
-    );
+    expect(() => resolveCsvCode('3,01762E+12')).toThrow('shortened');
   });
 });

@@ -6,6 +6,8 @@ const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 
 export interface Cell {
   text: string;
+  /** True for a Text cell of a workbook, which keeps its leading zeros. CSV has no cell types. */
+  isStoredAsText: boolean;
   /** True for a number in a workbook that has a format such as `000000`, which shows 123 padded. */
   mayHideLeadingZeros: boolean;
 }
@@ -17,16 +19,19 @@ function removeLeadingZeros(code: string): string {
   return /^\d+$/.test(code) ? code.replace(/^0+/, '') : code;
 }
 
-/** Spreadsheets turn `000123` into 123, so a code also matches without its leading zeros. */
+/** Spreadsheets turn `000123` into 123, so a number also matches a code with leading zeros. */
 export function createCodeResolver(knownCodes: readonly string[]): CodeResolver {
   const codesByUnpaddedCode = new Map(Object.entries(groupBy(knownCodes, removeLeadingZeros)));
 
-  return ({ text, mayHideLeadingZeros }) => {
+  return ({ text, isStoredAsText, mayHideLeadingZeros }) => {
     if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
       throw new CellError(
         text,
         'was shortened by the spreadsheet. Format the column as Text and enter the code again.',
       );
+    }
+    if (isStoredAsText) {
+      return text;
     }
     const candidates = codesByUnpaddedCode.get(text) ?? [];
     if (candidates.includes(text) && !mayHideLeadingZeros) {

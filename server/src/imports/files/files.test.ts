@@ -143,3 +143,14 @@ test('refuses a workbook with a value far outside the table', async () => {
 
   expect(await getErrorMessage(bytes)).toContain('XFD200');
 });
+
+test('a code in a Text cell is taken as written', async () => {
+  const bytes = await writeExcelFile([
+    ['code', 'name', 'department', 'unit', 'price'],
+    ['123', 'Figs', 'produce', 'kg', 6.5],
+  ]).toBuffer();
+
+  const { rows } = await importFile(server, 'products', bytes);
+
+  expect(rows).toMatchObject([{ status: 'new', values: { code: '123' } }]);
+});

@@ -17,7 +17,7 @@ export function createCell(rawText: string): Cell {
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(/\r\n?/g, '\n')
     .trim();
-  return { text, mayHideLeadingZeros: false };
+  return { text, isStoredAsText: false, mayHideLeadingZeros: false };
 }
 
 export function hasText(cell: Cell): boolean {

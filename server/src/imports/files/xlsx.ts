@@ -81,8 +81,9 @@ async function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const hasZeroPaddedFormat = xmlDocuments.some(xml => ZERO_PADDED_FORMAT_PATTERN.test(xml));
 
   function convertCell(value: CellValue | null): Cell {
+    const isStoredAsText = typeof value === 'string';
     const mayHideLeadingZeros = hasZeroPaddedFormat && typeof value === 'number';
-    return { ...createCell(formatCellValue(value)), mayHideLeadingZeros };
+    return { ...createCell(formatCellValue(value)), isStoredAsText, mayHideLeadingZeros };
   }
 
   const checkedEntries = mapValues(entries, xml => Buffer.from(convertErrorCellsToText(xml)));
