@@ -12,7 +12,7 @@ export interface ImportPlan extends ImportPreview {
 }
 
 export interface Importer {
-  /** The tables that `save` writes. */
+  /** The tables whose rows `save` writes or locks, in locking order. */
   tableNames: (keyof DB)[];
   /** Reads the file and compares it with the database. Throws FileError. */
   createPlan: (db: Database, bytes: Buffer, chain: ChainSettings) => Promise<ImportPlan>;

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createTestOffer, createTestProduct, createTestStore } from '../../test/factories';
 import { importFile, OFFER_HEADER } from '../../test/importFiles';
 import { setUpTestServer } from '../../test/testServer';
 import { saveOffers } from '../offers/offerWrites';
-import { previewImport } from './imports';
+import { applyImport, previewImport } from './imports';
 
 const server = await setUpTestServer();
 const ROW = '4450,Clementines,2.79,3.99,2027-01-04,2027-01-10,';
@@ -36,6 +37,23 @@ test('importing twice changes nothing, even concurrently', async () => {
 
   expect(previews.map(({ rows }) => rows[0]?.status).sort()).toEqual(['new', 'unchanged']);
   expect(await selectOffers()).toHaveLength(1);
+});
+
+test('a product import waits for an offer import in progress', async () => {
+  const { chain } = server.context.settings;
+  const offerBytes = Buffer.from(`${OFFER_HEADER}\n${ROW}`);
+  const productBytes = Buffer.from('code,name,department,unit,price\n42,Figs,produce,kg,6.50');
+
+  await server.db.transaction().execute(async offerTransaction => {
+    await applyImport(offerTransaction, { kind: 'offers', bytes: offerBytes, chain });
+
+    const productImport = server.db.transaction().execute(async transaction => {
+      await sql`set local lock_timeout = '50ms'`.execute(transaction);
+      await applyImport(transaction, { kind: 'products', bytes: productBytes, chain });
+    });
+
+    await expect(productImport).rejects.toThrow('lock timeout');
+  });
 });
 
 test('a corrected price updates the offer', async () => {

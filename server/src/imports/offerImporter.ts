@@ -82,7 +82,8 @@ function findArchivedProducts(rows: OfferRow[], context: OfferContext): ImportEr
 }
 
 export const offerImporter: Importer = {
-  tableNames: ['offer'],
+  // An offer's foreign key locks its product's row, which could deadlock with a product import.
+  tableNames: ['product', 'offer'],
   async createPlan(db, bytes, chain) {
     const table = await readTable(bytes, getTableLayout(offerColumns));
     const context = await loadOfferContext(db, chain);
