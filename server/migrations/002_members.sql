@@ -22,9 +22,12 @@ create unique index member_email_key on member (email) where deletion_requested_
 create index member_deleted_email_idx on member (email) where deletion_requested_at is not null;
 
 -- The latest code of an address, and the count of its requests in the current window.
+create type sign_in_purpose as enum ('member', 'staff', 'deletion');
+
 create table sign_in_code (
   id uuid primary key,
   email text not null unique,
+  purpose sign_in_purpose not null,
   -- The code is derived from this value and APP_SECRET.
   nonce text not null,
   expires_at timestamptz not null,

@@ -16,7 +16,7 @@ export const authFeature: Feature = {
     router.handle(
       authRoutes.requestCode,
       async ({ body }) => {
-        await queueCodeMail(context, body.email, sendSignInCodeJob);
+        await queueCodeMail(context, body.email, 'member');
         return {};
       },
       ipLimit,

@@ -25,7 +25,7 @@ async function signUp(
 
 /** Opens a session for the owner of the address, creating the member if there is none. */
 export function signIn(context: ServerContext, verification: Verification): Promise<Session> {
-  return consumeSignInCode(context, verification, async transaction => {
+  return consumeSignInCode(context, verification, 'member', async transaction => {
     const now = context.clock.now();
     const memberId =
       (await findMemberIdByEmail(transaction, verification.email)) ??

@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
+import type { SignInPurpose } from '../platform/database/schema.generated';
 import { HttpError } from '../platform/http/httpError';
 import { areSecretsEqual, deriveSecret, generateToken } from '../platform/secrets';
 
@@ -23,9 +24,15 @@ export function deriveSignInCode(appSecret: string, nonce: string): string {
 }
 
 /** Replaces the code of `email` and returns the new one's id. Throws 429 past the request limit. */
-export async function issueSignInCode(db: Database, email: string, now: Date): Promise<string> {
+export async function issueSignInCode(
+  db: Database,
+  email: string,
+  purpose: SignInPurpose,
+  now: Date,
+): Promise<string> {
   const code = {
     id: randomUUID(),
+    purpose,
     nonce: generateToken(),
     expiresAt: addMilliseconds(now, SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS),
     failedAttemptCount: 0,
@@ -65,12 +72,13 @@ export async function issueSignInCode(db: Database, email: string, now: Date): P
 }
 
 /**
- * Consumes a correct code and runs `onVerified` in the same transaction. If `onVerified` throws,
- * the code stays valid.
+ * Consumes a correct code that was issued for `purpose`, and runs `onVerified` in the same
+ * transaction. If `onVerified` throws, the code stays valid.
  */
 export async function consumeSignInCode<Result>(
   { db, clock, settings }: ServerContext,
   { email, code }: Credentials,
+  purpose: SignInPurpose,
   onVerified: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   // Refusals are returned, not thrown, so that the count of failed attempts commits.
@@ -79,6 +87,7 @@ export async function consumeSignInCode<Result>(
       .selectFrom('signInCode')
       .select(['id', 'nonce'])
       .where('email', '=', email)
+      .where('purpose', '=', purpose)
       .where('expiresAt', '>', clock.now())
       .where('failedAttemptCount', '<', MAX_FAILED_ATTEMPT_COUNT)
       .forUpdate()

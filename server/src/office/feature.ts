@@ -8,7 +8,7 @@ import type { Feature } from '../platform/feature';
 import { resolveProjectPath } from '../platform/paths';
 import { registerProductStaffRoutes } from '../products/staffRoutes';
 import { registerUnmatchedLineRoutes } from '../receipts/unmatchedLineRoutes';
-import { registerSessionRoutes, sendStaffCodeJob } from '../staff/sessionRoutes';
+import { registerSessionRoutes } from '../staff/sessionRoutes';
 import { registerStaffAccountRoutes } from '../staff/staffRoutes';
 import { deleteExpiredStaffSessions } from '../staff/staffSessions';
 import { registerStoreStaffRoutes } from '../stores/staffRoutes';
@@ -54,7 +54,6 @@ export const officeFeature: Feature = {
       }
     });
   },
-  jobs: [sendStaffCodeJob],
   scheduledTasks: [{ name: 'delete-expired-staff-sessions', run: deleteExpiredStaffSessions }],
   exportMemberData: exportStaffChanges,
 };

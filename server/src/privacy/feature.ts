@@ -4,7 +4,7 @@ import { privacyRoutes } from '@punnet/domain/privacy';
 import type { ServerContext } from '../platform/context';
 import type { Feature } from '../platform/feature';
 import { closeAccount, purgeDeletedAccounts } from './deletion';
-import { registerDeletionPage, sendDeletionCodeJob } from './pages/deletionPage';
+import { registerDeletionPage } from './pages/deletionPage';
 import { registerPageAssets } from './pages/layout';
 import { registerUnsubscribePage } from './pages/unsubscribePage';
 
@@ -46,7 +46,6 @@ export function createPrivacyFeature(features: Feature[]): Feature {
         registerUnsubscribePage(pageRouter, context);
       });
     },
-    jobs: [sendDeletionCodeJob],
     scheduledTasks: [{ name: 'purge-deleted-accounts', run: purgeDeletedAccounts }],
   };
 }

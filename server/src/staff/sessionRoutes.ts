@@ -3,14 +3,12 @@ import { SECOND_MS } from '@punnet/domain/calendar';
 import { OFFICE_API_PATH, officeSessionRoutes, STAFF_SESSION_COOKIE } from '@punnet/domain/office';
 
 import { createIpLimit } from '../auth/ipLimit';
-import { createCodeMailJob, queueCodeMail } from '../auth/signInCodeMail';
+import { queueCodeMail } from '../auth/signInCodeMail';
 import { consumeSignInCode } from '../auth/signInCodes';
 import { getChainDate } from '../chain/chainDate';
 import type { ServerContext } from '../platform/context';
 import type { Router } from '../platform/http/router';
 import { createStaffSession, deleteStaffSession, STAFF_SESSION_LIFETIME_MS } from './staffSessions';
-
-export const sendStaffCodeJob = createCodeMailJob('send-staff-code', 'Your back-office code');
 
 export function registerSessionRoutes(router: Router, context: ServerContext): void {
   const { db, clock, settings } = context;
@@ -27,7 +25,7 @@ export function registerSessionRoutes(router: Router, context: ServerContext): v
   router.handle(
     officeSessionRoutes.requestCode,
     async ({ body }) => {
-      await queueCodeMail(context, body.email, sendStaffCodeJob);
+      await queueCodeMail(context, body.email, 'staff');
       return {};
     },
     ipLimit,
@@ -36,7 +34,7 @@ export function registerSessionRoutes(router: Router, context: ServerContext): v
   router.handle(
     officeSessionRoutes.signIn,
     async ({ body, reply }) => {
-      const token = await consumeSignInCode(context, body, transaction =>
+      const token = await consumeSignInCode(context, body, 'staff', transaction =>
         createStaffSession(transaction, body.email, clock.now()),
       );
       void reply.setCookie(STAFF_SESSION_COOKIE, token, cookieOptions);

@@ -1,3 +1,4 @@
+import { authRoutes } from '@punnet/domain/auth';
 import { HOUR_MS } from '@punnet/domain/calendar';
 import {
   CSRF_HEADER,
@@ -33,6 +34,16 @@ describe('signing in', () => {
     });
 
     expect(session.body).toMatchObject({ email, role: 'editor', today: '2027-01-06' });
+  });
+
+  it('refuses a code that was requested in the app', async () => {
+    const { email } = await createTestStaff(server);
+    await server.guest.call(authRoutes.requestCode, { body: { email } });
+    const code = await server.inbox.takeSignInCode(email);
+
+    const response = await server.guest.call(officeSessionRoutes.signIn, { body: { email, code } });
+
+    expect(response.body.code).toBe('code_expired');
   });
 
   it('keeps the cookie from scripts, other sites and plain HTTP', async () => {

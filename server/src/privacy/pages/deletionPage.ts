@@ -3,7 +3,7 @@ import { privacyRoutes } from '@punnet/domain/privacy';
 import type { z } from 'zod';
 
 import { createIpLimit } from '../../auth/ipLimit';
-import { createCodeMailJob, queueCodeMail } from '../../auth/signInCodeMail';
+import { queueCodeMail } from '../../auth/signInCodeMail';
 import { consumeSignInCode } from '../../auth/signInCodes';
 import { findMemberIdByEmail } from '../../members/members';
 import type { ServerContext } from '../../platform/context';
@@ -17,11 +17,6 @@ import {
   renderNoAccount,
 } from './deletionViews';
 
-export const sendDeletionCodeJob = createCodeMailJob(
-  'send-deletion-code',
-  'Your code to delete your account',
-);
-
 function parseForm<Fields>(schema: z.ZodType<Fields>, form: unknown): Fields {
   const result = schema.safeParse(form);
   if (!result.success) {
@@ -33,13 +28,13 @@ function parseForm<Fields>(schema: z.ZodType<Fields>, form: unknown): Fields {
 
 async function submitEmailForm(context: ServerContext, form: unknown): Promise<string> {
   const { email } = parseForm(codeRequestSchema, form);
-  await queueCodeMail(context, email, sendDeletionCodeJob);
+  await queueCodeMail(context, email, 'deletion');
   return renderCodeForm(email);
 }
 
 function submitCodeForm(context: ServerContext, form: unknown): Promise<string> {
   const credentials = parseForm(credentialsSchema, form);
-  return consumeSignInCode(context, credentials, async transaction => {
+  return consumeSignInCode(context, credentials, 'deletion', async transaction => {
     const memberId = await findMemberIdByEmail(transaction, credentials.email);
     if (!memberId) {
       return renderNoAccount(credentials.email);

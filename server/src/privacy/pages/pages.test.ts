@@ -38,6 +38,15 @@ describe('the deletion page', () => {
     expect((await call(memberRoutes.getAccount)).status).toBe(401);
   });
 
+  it('keeps the account when given a code that was requested in the app', async () => {
+    const { email, call } = await createTestMember(server);
+    await server.guest.call(authRoutes.requestCode, { body: { email } });
+
+    await postForm('/delete-account', { email, code: await server.inbox.takeSignInCode(email) });
+
+    expect((await call(memberRoutes.getAccount)).status).toBe(200);
+  });
+
   it("keeps the account when given another address's code", async () => {
     const { email, call } = await createTestMember(server);
     await requestCode(email);
