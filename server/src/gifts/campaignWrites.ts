@@ -14,7 +14,11 @@ function assertDateNotPast({ trigger, startsOn }: GiftSchedule, today: string): 
   }
 }
 
-async function assertNoDeliveries(transaction: Database, campaignId: string): Promise<void> {
+async function assertNoDeliveries(
+  transaction: Database,
+  campaignId: string,
+  field: keyof GiftSchedule,
+): Promise<void> {
   const delivery = await transaction
     .selectFrom('giftDelivery')
     .select('campaignId')
@@ -23,7 +27,7 @@ async function assertNoDeliveries(transaction: Database, campaignId: string): Pr
     .executeTakeFirst();
   if (delivery) {
     const message = 'Members already have this gift. Create a new campaign for another occasion.';
-    throw new HttpError(409, 'campaign_started', message, 'trigger');
+    throw new HttpError(409, 'campaign_started', message, field);
   }
 }
 
@@ -56,10 +60,13 @@ export async function updateGiftCampaign(
     .executeTakeFirstOrThrow(() => createNotFoundError('campaign'));
 
   const hasNewTrigger = campaign.trigger !== previous.trigger;
+  const hasNewStart = campaign.startsOn !== previous.startsOn;
   if (hasNewTrigger) {
-    await assertNoDeliveries(transaction, id);
+    await assertNoDeliveries(transaction, id, 'trigger');
+  } else if (hasNewStart && campaign.trigger === 'date') {
+    await assertNoDeliveries(transaction, id, 'startsOn');
   }
-  if (hasNewTrigger || campaign.startsOn !== previous.startsOn) {
+  if (hasNewTrigger || hasNewStart) {
     assertDateNotPast(campaign, getChainDate(context));
   }
 

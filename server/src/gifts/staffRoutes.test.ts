@@ -54,3 +54,12 @@ it('keeps a campaign with deliveries', async () => {
 
   expect((await editor.call(routes.delete, { params })).body.code).toBe('campaign_started');
 });
+
+it('refuses a new date for a dated campaign with deliveries', async () => {
+  await server.scheduler.runDueTasks();
+  const body = { ...CAMPAIGN, startsOn: '2028-01-06' };
+
+  const response = await editor.call(routes.update, { params, body });
+
+  expect(response.body).toMatchObject({ code: 'campaign_started', field: 'startsOn' });
+});
