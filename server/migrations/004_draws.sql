@@ -116,7 +116,7 @@ create table draw_candidate (
   status draw_candidate_status not null default 'reserve',
   claim_by timestamptz,
   claimed_at timestamptz,
-  store_id uuid references store on delete set null,
+  store_id uuid references store,
   reward_id uuid unique references reward on delete set null,
   foreign key (draw_id, ticket_code) references draw_entry (draw_id, ticket_code),
   unique (draw_id, ticket_code),

@@ -1,6 +1,8 @@
+import { drawRoutes } from '@punnet/domain/draws';
 import { officeStoreRoutes } from '@punnet/domain/office';
 import { expect, it } from 'vitest';
 
+import { createTestDraw, createTestEntrants } from '../../test/drawFactories';
 import {
   createTestMember,
   createTestOffer,
@@ -37,4 +39,15 @@ it('keeps a store that an offer names', async () => {
   await createTestOffer(server, { storeIds: [id] });
 
   expect((await deleteStore(id)).body.code).toBe('store_in_use');
+});
+
+it('keeps a store where a prize is to be collected', async () => {
+  const { id: storeId } = await createTestStore(server);
+  const drawId = await createTestDraw(server);
+  const [winner] = await createTestEntrants(server, drawId, 1);
+  server.clock.set('2027-01-11T10:00:00.000Z');
+  await server.scheduler.runDueTasks();
+  await winner.call(drawRoutes.claimPrize, { params: { id: drawId }, body: { storeId } });
+
+  expect((await deleteStore(storeId)).body.code).toBe('store_in_use');
 });
