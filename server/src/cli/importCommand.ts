@@ -10,9 +10,11 @@ import {
 import compact from 'lodash/compact.js';
 import countBy from 'lodash/countBy.js';
 
-import { applyImport, previewImport } from '../imports/imports';
+import { applyImport, type ImportRequest, previewImport } from '../imports/imports';
+import type { Database } from '../platform/database/connection';
 import { getErrorCode, OperatorError } from '../platform/operatorError';
 import { type AdminCommand, createUsageError } from './command';
+import { recordCommandChange } from './commandChange';
 
 const DRY_RUN_FLAG = '--dry-run';
 const MAX_PRINTED_ERROR_COUNT = 100;
@@ -63,6 +65,17 @@ function printResult({ rows, errors, ignoredColumns }: ImportPreview, isDryRun: 
   console.error(`Dry run: ${formatStatusCounts(rows)}. Nothing was changed.`);
 }
 
+function applyAndLogImport(db: Database, request: ImportRequest): Promise<ImportPreview> {
+  return db.transaction().execute(async transaction => {
+    const preview = await applyImport(transaction, request);
+    if (preview.errors.length === 0 && preview.rows.some(row => row.status !== 'unchanged')) {
+      const summary = `Imported ${request.kind}: ${formatStatusCounts(preview.rows)}`;
+      await recordCommandChange(transaction, 'imports', { summary });
+    }
+    return preview;
+  });
+}
+
 export const importCommand: AdminCommand = {
   name: 'import',
   usage: `<${importKindSchema.options.join('|')}> <file> [${DRY_RUN_FLAG}]`,
@@ -79,7 +92,7 @@ export const importCommand: AdminCommand = {
       const request = { kind, bytes, chain: settings.chain };
       const preview = isDryRun
         ? await previewImport(db, request)
-        : await db.transaction().execute(transaction => applyImport(transaction, request));
+        : await applyAndLogImport(db, request);
       printResult(preview, isDryRun);
     });
   },

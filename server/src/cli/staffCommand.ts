@@ -4,6 +4,7 @@ import { HttpError } from '../platform/http/httpError';
 import { OperatorError } from '../platform/operatorError';
 import { grantStaffRole } from '../staff/staffWrites';
 import { type AdminCommand, createUsageError } from './command';
+import { recordCommandChange } from './commandChange';
 
 export const staffCommand: AdminCommand = {
   name: 'staff',
@@ -15,7 +16,11 @@ export const staffCommand: AdminCommand = {
     }
     await withDatabase(async ({ db }) => {
       try {
-        await grantStaffRole(db, input);
+        await db.transaction().execute(async transaction => {
+          const { id } = await grantStaffRole(transaction, input);
+          const summary = `Made ${input.email} an ${input.role}`;
+          await recordCommandChange(transaction, 'staff', { summary, recordId: id });
+        });
       } catch (error) {
         throw error instanceof HttpError ? new OperatorError(error.message) : error;
       }

@@ -1,8 +1,9 @@
 import { systemClock } from '../platform/clock';
 import { OperatorError } from '../platform/operatorError';
 import { selectStores } from '../stores/stores';
-import { createTillKey } from '../till/tillKeys';
+import { createTillKey, describeNewTillKey } from '../till/tillKeys';
 import { type AdminCommand, createUsageError } from './command';
+import { recordCommandChange } from './commandChange';
 
 export const tillKeyCommand: AdminCommand = {
   name: 'till-key',
@@ -20,7 +21,12 @@ export const tillKeyCommand: AdminCommand = {
           `No store has the code "${storeCode}". Known codes: ${knownCodes}.`,
         );
       }
-      const key = await createTillKey(db, store.id, systemClock.now());
+      const key = await db.transaction().execute(async transaction => {
+        const newKey = await createTillKey(transaction, store.id, systemClock.now());
+        const summary = describeNewTillKey(newKey, store.name);
+        await recordCommandChange(transaction, 'till-keys', { summary });
+        return newKey;
+      });
       console.error(`New till key for ${store.name}. It cannot be shown again.`);
       console.log(key);
     });

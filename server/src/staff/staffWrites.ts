@@ -39,17 +39,15 @@ export async function saveStaff(transaction: Database, staff: Staff): Promise<vo
   }
 }
 
-export async function grantStaffRole(db: Database, input: StaffInput): Promise<Staff> {
-  return db.transaction().execute(async transaction => {
-    const existing = await transaction
-      .selectFrom('staff')
-      .select('id')
-      .where('email', '=', input.email)
-      .executeTakeFirst();
-    const staff = { ...input, id: existing?.id ?? randomUUID() };
-    await saveStaff(transaction, staff);
-    return staff;
-  });
+export async function grantStaffRole(transaction: Database, input: StaffInput): Promise<Staff> {
+  const existing = await transaction
+    .selectFrom('staff')
+    .select('id')
+    .where('email', '=', input.email)
+    .executeTakeFirst();
+  const staff = { ...input, id: existing?.id ?? randomUUID() };
+  await saveStaff(transaction, staff);
+  return staff;
 }
 
 export async function deleteStaff(transaction: Database, { id }: Staff): Promise<void> {

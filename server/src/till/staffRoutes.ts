@@ -3,7 +3,7 @@ import { officeTillKeyRoutes } from '@punnet/domain/office';
 import { createListPage } from '../office/listPages';
 import type { OfficeRouter } from '../office/officeRouter';
 import { createNotFoundError } from '../platform/http/httpError';
-import { createTillKey, getKeySuffix } from './tillKeys';
+import { createTillKey, describeNewTillKey } from './tillKeys';
 
 export function registerTillKeyStaffRoutes(office: OfficeRouter): void {
   office.handleRead(officeTillKeyRoutes.list, async ({ query }) => {
@@ -26,7 +26,7 @@ export function registerTillKeyStaffRoutes(office: OfficeRouter): void {
       throw createNotFoundError('store');
     }
     const key = await createTillKey(transaction, body.storeId, office.context.clock.now());
-    const summary = `Created the till key ending ${getKeySuffix(key)} for ${store.name}`;
+    const summary = describeNewTillKey(key, store.name);
     return { response: { key }, change: { summary } };
   });
 

@@ -4,8 +4,12 @@ import type { TillCaller } from '../platform/http/callers';
 import { HttpError } from '../platform/http/httpError';
 import { generateToken, hashToken } from '../platform/secrets';
 
-export function getKeySuffix(key: string): string {
+function getKeySuffix(key: string): string {
   return key.slice(-4);
+}
+
+export function describeNewTillKey(key: string, storeName: string): string {
+  return `Created the till key ending ${getKeySuffix(key)} for ${storeName}`;
 }
 
 /** Returns the new key, of which only the hash and the suffix are stored. */
