@@ -37,13 +37,29 @@ export async function createDraw(
   return id;
 }
 
-/** Refuses with 409 to change a draw that has opened. */
+async function assertNoQuiz(transaction: Database, drawId: string): Promise<void> {
+  // Waits for a quiz that is being attached to the draw.
+  await lockDraw(transaction, drawId);
+  const quiz = await transaction
+    .selectFrom('quiz')
+    .select('id')
+    .where('drawId', '=', drawId)
+    .executeTakeFirst();
+  if (quiz) {
+    throw new HttpError(409, 'draw_has_quiz', 'Delete or move this draw’s quiz first.', 'kind');
+  }
+}
+
+/** Refuses with 409 to change a draw that has opened, or the kind of one that has a quiz. */
 export async function updateDraw(
   db: Database,
   drawId: string,
   input: DrawInput,
   now: Date,
 ): Promise<void> {
+  if (input.kind !== 'weekly') {
+    await assertNoQuiz(db, drawId);
+  }
   try {
     await db
       .updateTable('draw')

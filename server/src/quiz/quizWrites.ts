@@ -15,6 +15,7 @@ async function assertValidReferences(
     .select('id')
     .where('id', '=', drawId)
     .where('kind', '=', 'weekly')
+    .forShare()
     .executeTakeFirstOrThrow(
       () => new HttpError(422, 'unknown_draw', 'Pick a weekly draw.', 'drawId'),
     );

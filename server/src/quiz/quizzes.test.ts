@@ -4,8 +4,10 @@ import { quizInputSchema, quizRoutes } from '@punnet/domain/quiz';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createTestDraw, TEST_DRAW } from '../../test/drawFactories';
+import { createTestProduct } from '../../test/factories';
 import { createTestPlayer, createTestQuiz } from '../../test/quizFactories';
 import { setUpTestServer } from '../../test/testServer';
+import { updateDraw } from '../draws/drawWrites';
 import { deleteQuiz, updateQuiz } from './quizWrites';
 
 const server = await setUpTestServer();
@@ -105,4 +107,20 @@ describe('editing', () => {
 
     expect(error.issues).toMatchObject([{ path: ['questions', 0, 'choices'] }]);
   });
+});
+
+it("refuses to turn a quiz's draw into a basket contest", async () => {
+  const terms = { ...TEST_DRAW, opensAt: '2027-01-08T10:00:00.000Z' };
+  const { drawId } = await createTestQuiz(server, { drawId: await createTestDraw(server, terms) });
+  const product = await createTestProduct(server);
+  const contest = { slotCount: 1, valueLimitCents: 1000, houseProductIds: [product.id] };
+
+  const update = updateDraw(
+    server.db,
+    drawId,
+    { ...terms, kind: 'basket', contest },
+    server.clock.now(),
+  );
+
+  await expect(update).rejects.toMatchObject({ code: 'draw_has_quiz' });
 });
