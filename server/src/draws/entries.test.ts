@@ -47,6 +47,13 @@ describe('entering', () => {
     expect((await postEntry()).body).toEqual({ code: 'draw_not_open', message });
   });
 
+  it('answers 409 to a repeat after the draw has closed', async () => {
+    await postEntry();
+    server.clock.set(TEST_DRAW.closesAt);
+
+    expect(await postEntry()).toMatchObject({ status: 409, body: { code: 'already_entered' } });
+  });
+
   it('answers 404 for an unknown draw', async () => {
     params = { id: randomUUID() };
 

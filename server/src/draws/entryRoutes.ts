@@ -1,7 +1,7 @@
 import { drawRoutes } from '@punnet/domain/draws';
 
+import { assertCardActive } from '../card/cards';
 import type { ServerContext } from '../platform/context';
-import type { MemberCaller } from '../platform/http/callers';
 import { HttpError } from '../platform/http/httpError';
 import type { Router } from '../platform/http/router';
 import { listDrawIdsWithOffers } from './candidates';
@@ -10,10 +10,8 @@ import { getEntry, listEntries } from './entries';
 import { enterDraw, saveBasket } from './entryWrites';
 import { claimPrize } from './prizes';
 
-function assertCardActive({ cardStatus }: MemberCaller): void {
-  if (cardStatus === 'blocked') {
-    throw new HttpError(403, 'card_blocked', 'Your card is unavailable. Please ask in store.');
-  }
+function createAlreadyEnteredError(): HttpError {
+  return new HttpError(409, 'already_entered', 'You’ve already entered this draw.');
 }
 
 async function createNotOpenError(
@@ -47,10 +45,11 @@ export function registerEntryRoutes(router: Router, context: ServerContext): voi
       .transaction()
       .execute(transaction => enterDraw(transaction, entry, clock.now()));
     if (result === 'notOpen') {
-      throw await createNotOpenError(context, drawId);
+      const [existingEntry] = await listEntries(db, memberId, [drawId]);
+      throw existingEntry ? createAlreadyEnteredError() : await createNotOpenError(context, drawId);
     }
     if (result === 'alreadyEntered') {
-      throw new HttpError(409, 'already_entered', 'You’ve already entered this draw.');
+      throw createAlreadyEnteredError();
     }
     return getEntry(db, memberId, drawId);
   });
