@@ -13,6 +13,7 @@ export const storeRoutes = {
     response: createCollectionSchema(listedStoreSchema).extend({
       /** What `q` may mean, likeliest first. Distances are from the first. */
       places: z.array(placeSchema),
+      /** True if `q`, or `postcode` when there is no `q`, matches nothing. */
       isUnknownPlace: z.boolean(),
     }),
   }),

@@ -12,7 +12,9 @@ export const storesFeature: Feature = {
       const origin = await resolveLocation(context.db, location);
       const places = q ? await findPlaces(context.db, q, stores) : [];
       const sortedStores = origin ? sortByDistance(stores, origin) : stores;
-      return { ...searchStores(sortedStores, q, places[0]), places };
+      const { items, isUnknownPlace } = searchStores(sortedStores, q, places[0]);
+      const isUnknownPostcode = Boolean(location.postcode) && !origin;
+      return { items, places, isUnknownPlace: q ? isUnknownPlace : isUnknownPostcode };
     });
 
     router.handle(storeRoutes.countStoreOffers, async ({ params }) => {

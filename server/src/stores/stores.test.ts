@@ -44,6 +44,13 @@ it.each([
   expect(items[0]).toMatchObject({ city: expectedCity, distanceKm: expect.any(Number) });
 });
 
+it('reports an unknown postcode, and lists all stores', async () => {
+  expect(await listStores({ postcode: '99999' })).toMatchObject({
+    cities: ALPHABETICAL_CITIES,
+    isUnknownPlace: true,
+  });
+});
+
 it('returns every town that has the name', async () => {
   const { places } = await listStores({ q: 'Saint-Denis' });
 
