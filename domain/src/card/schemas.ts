@@ -18,7 +18,7 @@ export const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
-export const cardTokenSchema = z.string().trim().max(200);
+const cardTokenSchema = z.string().trim().max(200);
 
 export const tokenRequestSchema = z
   .object({ activate: cardTokenSchema.optional(), keep: z.boolean().optional() })

@@ -8,9 +8,12 @@ import {
   emptySchema,
   idSchema,
 } from '../api';
-import { cardNumberSchema, cardTokenSchema } from '../card';
+import { cardNumberSchema } from '../card';
 import { rewardSchema } from '../rewards';
 import { redemptionRequestSchema, saleReferenceSchema, tillReceiptSchema } from './schemas';
+
+/** The most characters that any QR code holds. A till sends whatever it has scanned. */
+const MAX_QR_CODE_LENGTH = 7089;
 
 export const tillRoutes = {
   validateCard: defineRoute({
@@ -18,7 +21,7 @@ export const tillRoutes = {
     path: '/card/validate',
     access: 'till',
     summary: 'Check a scanned QR code',
-    body: z.object({ token: cardTokenSchema }),
+    body: z.object({ token: z.string().trim().max(MAX_QR_CODE_LENGTH) }),
     response: z.object({
       scanId: idSchema,
       cardNumber: cardNumberSchema,

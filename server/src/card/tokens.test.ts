@@ -135,3 +135,11 @@ describe('a blocked card', () => {
     });
   });
 });
+
+it('reports a long foreign QR code as an invalid token', async () => {
+  const token = `https://example.com/${'a'.repeat(2000)}`;
+
+  const response = await till.call(tillRoutes.validateCard, { body: { token } });
+
+  expect(response).toMatchObject({ status: 422, body: { code: 'token_invalid' } });
+});
