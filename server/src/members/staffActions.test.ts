@@ -69,9 +69,15 @@ describe('cards', () => {
 
     await postAction(routes.replaceCard);
 
-    const card = await fetchAsMember(cardRoutes.getCard);
+    const { card } = await fetchAsAdmin(officeMemberRoutes.get);
     expect(card).toMatchObject({ points: 120, status: 'active' });
     expect(card.number).not.toBe(member.cardNumber);
+  });
+
+  it('signs the member out when it replaces their card', async () => {
+    await postAction(routes.replaceCard);
+
+    expect((await member.call(cardRoutes.getCard)).status).toBe(401);
   });
 });
 

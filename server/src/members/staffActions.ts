@@ -7,6 +7,7 @@ import {
 } from '@punnet/domain/office';
 import { formatPointsChange } from '@punnet/domain/points';
 
+import { deleteMemberSessions } from '../auth/sessions';
 import { replaceCard } from '../card/cards';
 import { closeCard } from '../card/closeCard';
 import { getChainDate } from '../chain/chainDate';
@@ -73,8 +74,10 @@ export function registerMemberActionRoutes(office: OfficeRouter): void {
     return 'Unblocked a card';
   });
 
-  serveMemberAction(office, routes.replaceCard, async (transaction, { cardId }) => {
+  serveMemberAction(office, routes.replaceCard, async (transaction, { memberId, cardId }) => {
     await replaceCard(transaction, cardId);
+    // A stolen phone that stayed signed in would receive the new card.
+    await deleteMemberSessions(transaction, memberId);
     return 'Replaced a card';
   });
 

@@ -40,7 +40,7 @@ export function MemberActions({ member }: { member: OfficeMember }): ReactNode {
         memberId={memberId}
         route={routes.replaceCard}
         label="Replace card"
-        description={`${firstName} gets an active card with a new number, and keeps every point, receipt and reward. The old QR code stops working.`}
+        description={`${firstName} gets an active card with a new number, and keeps every point, receipt and reward. The old QR code stops working, and every phone is signed out, so they must sign in again.`}
         successMessage="Card replaced"
       />
       {card.status === 'active' ? (
