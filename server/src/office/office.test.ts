@@ -158,6 +158,15 @@ describe('the front page', () => {
     });
   });
 
+  it('takes a refund off sales without counting it as a receipt', async () => {
+    const member = await createTestMember(server);
+    const till = await createTestTill(server);
+    await postTestReceipt(till, member, { lines: [{ amountCents: 700 }] });
+    await postTestReceipt(till, member, { lines: [{ amountCents: -200 }] });
+
+    expect((await getOverview()).thisWeek).toMatchObject({ receiptCount: 1, salesCents: 500 });
+  });
+
   it('counts only spent vouchers as a cost', async () => {
     const member = await createTestMember(server);
     const till = await createTestTill(server);

@@ -19,7 +19,7 @@ export async function getWeekFigures(
     .executeTakeFirstOrThrow();
   const sales = await db
     .selectFrom('receipt')
-    .select(sql<number>`count(*)`.as('receiptCount'))
+    .select(sql<number>`count(*) filter (where total_cents >= 0)`.as('receiptCount'))
     .select(sql<number>`coalesce(sum(total_cents), 0)`.as('salesCents'))
     .where('purchasedAt', '>=', start)
     .where('purchasedAt', '<', end)
