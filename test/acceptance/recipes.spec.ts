@@ -86,7 +86,7 @@ test('cooking from a receipt adds only the missing ingredients', async ({ phone,
   await phone.tap(/Tuesday 5 January/);
   await phone.tap(/^Cook from this shop, Prawn and chard rice, You bought 5 of 9/);
 
-  await phone.tap('Add 4 missing ingredients to list');
+  await phone.tap('Add 4 missing to list');
 
   await phone.openLink('list');
   for (const name of ['Olive oil', 'Smoked paprika', 'Fish stock']) {

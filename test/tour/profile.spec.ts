@@ -7,7 +7,7 @@ const LONG_NAME = 'Marie-Charlotte Anastasia Wilhelmina de la Tour du Pin Gouve'
 
 test('Profile', async ({ phone, inspectScreen }) => {
   await phone.launch('profile');
-  await expect(phone.getButton('Favourite store, Lyon Croix-Rousse')).toBeVisible();
+  await expect(phone.getButton('My store, Lyon Croix-Rousse')).toBeVisible();
   await inspectScreen('profile');
 
   await phone.tap('Edit profile');

@@ -37,7 +37,7 @@ test('recipes, quizzes, the game and gifts in the back office', async ({
   await inspectOfficePage('quizzes-played');
 
   await office.goto('/office/#/game');
-  await office.getByLabel('One play wins in').fill('12');
+  await office.getByLabel('Odds of winning: 1 in').fill('12');
   await clickRole(office, 'button', 'Save');
   await expect(office.getByText('It applies from the next play')).toBeVisible();
   await inspectOfficePage('game');

@@ -39,7 +39,7 @@ test('cooking from a receipt', async ({ phone, inspectScreen }) => {
   await phone.tap(/Prawn and chard rice/);
   await inspectScreen('recipe');
 
-  await phone.getButton(/missing ingredients/).scrollIntoViewIfNeeded();
+  await phone.getButton(/missing to list/).scrollIntoViewIfNeeded();
   await inspectScreen('recipe-ingredients');
 
   await phone.tap('Back');

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles } from '../libs/theme';
+import { useIsShortWindow } from '../libs/useIsShortWindow';
 import { Drawing, type DrawingSource } from './Drawing';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -18,14 +19,15 @@ interface EmptyStateProps {
 /** Fills a screen, or a list, that has nothing to show. */
 export function EmptyState({ drawing, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsShortWindow();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
     >
-      <View style={styles.disc}>
-        <Drawing source={drawing} width={104} />
+      <View style={[styles.disc, isCompact && styles.compactDisc]}>
+        <Drawing source={drawing} width={isCompact ? 64 : 104} />
       </View>
       <Text role="heading" variant="title" align="center">
         {title}
@@ -42,6 +44,7 @@ export function EmptyState({ drawing, title, message, children }: EmptyStateProp
 
 const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xxl },
+  compactContent: { padding: spacing.gutter },
   disc: {
     width: 156,
     height: 156,
@@ -52,5 +55,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.peach,
   },
+  compactDisc: { width: 96, height: 96 },
   actions: { marginTop: spacing.md },
 }));

@@ -12,11 +12,13 @@ interface FactProps {
   icon: IconName;
   label: string;
   value: string;
+  /** Truncates `value` in the middle, for text without spaces to wrap at. */
+  isSingleLine?: boolean;
   onPress?: () => void;
 }
 
 /** A labelled value beside a tinted icon disc. */
-export function Fact({ icon, label, value, onPress }: FactProps): ReactNode {
+export function Fact({ icon, label, value, isSingleLine = false, onPress }: FactProps): ReactNode {
   const styles = useStyles();
   const content = (
     <>
@@ -27,7 +29,13 @@ export function Fact({ icon, label, value, onPress }: FactProps): ReactNode {
         <Text variant="small" color="muted">
           {label}
         </Text>
-        <Text variant="bodyMedium">{value}</Text>
+        <Text
+          variant="bodyMedium"
+          numberOfLines={isSingleLine ? 1 : undefined}
+          ellipsizeMode="middle"
+        >
+          {value}
+        </Text>
       </Column>
     </>
   );

@@ -1,4 +1,4 @@
-import { countDaysBetween, getMonth } from '@punnet/domain/calendar';
+import { countDaysBetween, getMonth, getWeekStart } from '@punnet/domain/calendar';
 import { type Department, DEPARTMENTS, isInSeason } from '@punnet/domain/products';
 import type { TillLine } from '@punnet/domain/till';
 import round from 'lodash/round.js';
@@ -6,7 +6,8 @@ import sortBy from 'lodash/sortBy.js';
 
 import { demoProducts } from './content/products';
 import type { DemoProduct } from './content/types';
-import { getDemoId } from './demoIds';
+import { DEMO_STORE_CODE, getDemoId } from './demoIds';
+import { buildWeekOffers } from './loadOffers';
 import { buildProductLine } from './tillLines';
 
 const PRODUCT_COUNTS: Record<Department, number> = {
@@ -16,7 +17,6 @@ const PRODUCT_COUNTS: Record<Department, number> = {
   butcher: 1,
   fish: 1,
 };
-const MEMBER_PRICE_RATIO = 0.8;
 
 /** A household comes back to the same products, so its shops are drawn from these. */
 const USUAL_PRODUCT_CODES: Record<Department, string[]> = {
@@ -49,8 +49,24 @@ function selectProducts(department: Department, date: string): DemoProduct[] {
   return shuffled.slice(0, PRODUCT_COUNTS[department]);
 }
 
-/** A shop from every department, with some member prices. */
-export function buildRegularSaleLines(date: string): TillLine[] {
+/** Prices a line from the demo offers that run in the store on `date`. */
+function createLineBuilder(
+  date: string,
+  storeCode: string,
+): (product: DemoProduct, qty: number) => TillLine {
+  const storeId = getDemoId('store', storeCode);
+  const offerPrices = new Map(
+    buildWeekOffers(getWeekStart(date))
+      .filter(({ storeIds }) => storeIds.length === 0 || storeIds.includes(storeId))
+      .map(offer => [offer.productId, offer.priceCents]),
+  );
+  return (product, qty) =>
+    buildProductLine(product, qty, offerPrices.get(getDemoId('product', product.code)));
+}
+
+/** A shop from every department. */
+export function buildRegularSaleLines(date: string, storeCode = DEMO_STORE_CODE): TillLine[] {
+  const buildLine = createLineBuilder(date, storeCode);
   const dayNumber = countDaysBetween('2024-01-01', date);
   const products = DEPARTMENTS.flatMap(department => selectProducts(department, date));
 
@@ -59,8 +75,7 @@ export function buildRegularSaleLines(date: string): TillLine[] {
     const portionQty = product.portion.valueCents / product.priceCents;
     const qty =
       product.unit === 'kg' ? round(portionQty * (0.874 + variation * 0.062), 3) : portionQty;
-    const priceRatio = variation === 0 ? MEMBER_PRICE_RATIO : 1;
-    return buildProductLine(product, qty, Math.floor(product.priceCents * priceRatio));
+    return buildLine(product, qty);
   });
   return dayNumber % 3 === 0 ? [...lines, ...UNLINKED_LINES] : lines;
 }
@@ -70,15 +85,18 @@ export const DEPOSIT_RETURN_LINES: TillLine[] = [
 ];
 
 /** Holds most of what the demo's prawn and chard rice needs. */
-export const LATEST_SALE_LINES: TillLine[] = [
-  buildProductLine(getDemoProduct('4450'), 1.24, 279),
-  buildProductLine(getDemoProduct('8101'), 0.4, 1785),
-  buildProductLine(getDemoProduct('4046'), 2),
-  buildProductLine(getDemoProduct('4586'), 1),
-  buildProductLine(getDemoProduct('7101'), 0.382),
-  buildProductLine(getDemoProduct('6104'), 0.224, 1350),
-  buildProductLine(getDemoProduct('5102'), 1),
-  buildProductLine(getDemoProduct('4665'), 0.615),
-  buildProductLine(getDemoProduct('4608'), 1),
-  ...UNLINKED_LINES,
-];
+export function buildLatestSaleLines(date: string, storeCode: string): TillLine[] {
+  const buildLine = createLineBuilder(date, storeCode);
+  return [
+    buildLine(getDemoProduct('4450'), 1.24),
+    buildLine(getDemoProduct('8101'), 0.4),
+    buildLine(getDemoProduct('4046'), 2),
+    buildLine(getDemoProduct('4586'), 1),
+    buildLine(getDemoProduct('7101'), 0.382),
+    buildLine(getDemoProduct('6104'), 0.224),
+    buildLine(getDemoProduct('5102'), 1),
+    buildLine(getDemoProduct('4665'), 0.615),
+    buildLine(getDemoProduct('4608'), 1),
+    ...UNLINKED_LINES,
+  ];
+}

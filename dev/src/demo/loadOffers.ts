@@ -38,7 +38,7 @@ function selectProducts(department: Department, weekStart: string): DemoProduct[
   return [...candidates.slice(startIndex), ...candidates.slice(0, startIndex)].slice(0, offerCount);
 }
 
-function buildWeekOffers(weekStart: string): NewOffer[] {
+export function buildWeekOffers(weekStart: string): NewOffer[] {
   const products = DEPARTMENTS.flatMap(department => selectProducts(department, weekStart));
   return products.map((product, index) => {
     const discountPct = DISCOUNT_PERCENTAGES[index % DISCOUNT_PERCENTAGES.length] ?? 0;

@@ -12,7 +12,7 @@ import rangeRight from 'lodash/rangeRight.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { DEMO_STORE_CODE, getDemoId } from './demoIds';
-import { buildRegularSaleLines, DEPOSIT_RETURN_LINES, LATEST_SALE_LINES } from './demoSales';
+import { buildLatestSaleLines, buildRegularSaleLines, DEPOSIT_RETURN_LINES } from './demoSales';
 import { loadDemoRewards } from './loadRewards';
 import { buildRewardLine } from './tillLines';
 
@@ -43,15 +43,21 @@ function planSales(today: string): DemoSale[] {
       { date: addDays(today, -7 * weeksAgo + 2), time: '10:48', storeCode: 'LYO2' },
     ].map(sale => ({
       ...sale,
-      lines: buildRegularSaleLines(sale.date),
+      lines: buildRegularSaleLines(sale.date, sale.storeCode),
       spendsVoucher: weeksAgo > VOUCHER_SAVING_WEEK_COUNT,
     })),
   );
   const storeCode = DEMO_STORE_CODE;
+  const yesterday = addDays(today, -1);
   return [
     ...regularSales,
     { date: addDays(today, -3), time: '11:05', storeCode, lines: DEPOSIT_RETURN_LINES },
-    { date: addDays(today, -1), time: '18:12', storeCode, lines: LATEST_SALE_LINES },
+    {
+      date: yesterday,
+      time: '18:12',
+      storeCode,
+      lines: buildLatestSaleLines(yesterday, storeCode),
+    },
   ];
 }
 

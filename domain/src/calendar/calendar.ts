@@ -50,3 +50,7 @@ export function getWeekday(date: string): number {
 export function getMonth(date: string): number {
   return Number(date.slice(5, 7));
 }
+
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}

@@ -85,6 +85,16 @@ describe('adding', () => {
     expect(suggestProducts(products, 'app')).toEqual([{ name: 'Gala apples' }]);
   });
 
+  it('suggests names that start with the query first', () => {
+    const sweetPotatoes = { id: 'a', name: 'Sweet potatoes' };
+    const pomegranate = { id: 'b', name: 'Pomegranate' };
+
+    expect(suggestProducts([sweetPotatoes, pomegranate], 'po')).toEqual([
+      pomegranate,
+      sweetPotatoes,
+    ]);
+  });
+
   it('refuses every draft when they do not all fit', () => {
     const drafts = [{ text: 'Salt' }, { text: 'Pepper' }];
 
@@ -104,16 +114,16 @@ describe('adding', () => {
 });
 
 describe('lines', () => {
-  const duplicates = [createItem('Milk', { qty: '1 l' }), createItem('milk', { qty: '50 cl' })];
+  const duplicates = [createItem('Milk', { qty: '1 L' }), createItem('milk', { qty: '50 cl' })];
 
   it('shows once what two phones added separately', () => {
-    expect(groupIntoLines(duplicates)).toMatchObject([{ qty: '1.5 l' }]);
+    expect(groupIntoLines(duplicates)).toMatchObject([{ qty: '1.5 L' }]);
   });
 
   it('leaves one item after editing such a line', () => {
-    const changes = planLineEdit(groupIntoLines(duplicates)[0], { text: 'Milk', qty: '1 l' });
+    const changes = planLineEdit(groupIntoLines(duplicates)[0], { text: 'Milk', qty: '1 L' });
 
-    expect(changes).toMatchObject([{ qty: '1 l', deleted: false }, { deleted: true }]);
+    expect(changes).toMatchObject([{ qty: '1 L', deleted: false }, { deleted: true }]);
   });
 
   it('drops the product and recipe of a renamed line', () => {

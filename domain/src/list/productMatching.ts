@@ -1,3 +1,5 @@
+import partition from 'lodash/partition.js';
+
 import type { Department, ProductSummary } from '../products';
 import { getNameKey } from './nameKey';
 import type { ListItem } from './schemas';
@@ -21,7 +23,7 @@ export function isItemForProduct(item: NamedItem, product: NamedProduct): boolea
     : getNameKey(item.text) === getNameKey(product.name);
 }
 
-/** The first few products whose name has a word that starts with `query`. */
+/** A few products with a word that starts with `query`. Names that start with it come first. */
 export function suggestProducts<Product extends NamedProduct>(
   products: Product[],
   query: string,
@@ -30,9 +32,11 @@ export function suggestProducts<Product extends NamedProduct>(
   if (queryKey.length < MIN_QUERY_LENGTH) {
     return [];
   }
-  return products
-    .filter(product => ` ${getNameKey(product.name)}`.includes(` ${queryKey}`))
-    .slice(0, MAX_SUGGESTIONS);
+  const [prefixMatches, otherMatches] = partition(
+    products.filter(product => ` ${getNameKey(product.name)}`.includes(` ${queryKey}`)),
+    product => getNameKey(product.name).startsWith(queryKey),
+  );
+  return [...prefixMatches, ...otherMatches].slice(0, MAX_SUGGESTIONS);
 }
 
 function getFirstWord(name: string): string {

@@ -57,6 +57,6 @@ export function addAmounts(first: Amount, second: Amount): Amount | null {
 export function formatAmount({ qty, unit }: Amount): string {
   const knownUnit = findUnit(unit);
   const pluralSymbol = qty > 1 ? knownUnit?.plural : undefined;
-  const symbol = pluralSymbol ?? knownUnit?.symbol ?? unit ?? '';
+  const symbol = pluralSymbol ?? knownUnit?.displaySymbol ?? knownUnit?.symbol ?? unit ?? '';
   return `${round(qty, MAX_DECIMALS)} ${symbol}`.trim();
 }

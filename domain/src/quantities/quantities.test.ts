@@ -7,7 +7,7 @@ it.each([
   ['600 g', '650g', '1.25 kg'],
   ['0.1 kg', '0.2 kg', '0.3 kg'],
   ['20 cl', '50 ml', '250 ml'],
-  ['1,5 l', '50 cl', '2 l'],
+  ['1,5 l', '50 cl', '2 L'],
   ['1 tbsp', '1 tsp', '4 tsp'],
   ['1 clove', '2 cloves', '3 cloves'],
   ['2 sachets', '3 sachets', '5 sachets'],
@@ -24,7 +24,7 @@ it.each([
 
 it.each([
   [0.25 / 6, 'kg', '41.7 g'],
-  [1.2, 'l', '1.2 l'],
+  [1.2, 'l', '1.2 L'],
   [100 / 3, 'g', '33.3 g'],
   [0.01, null, '0.1'],
 ])('rounds %f %s to %s', (qty, unit, expected) => {
@@ -33,7 +33,7 @@ it.each([
 
 it.each([
   ['500g flour', 'flour', '500 g'],
-  ['1.5 Litres of milk', 'milk', '1.5 l'],
+  ['1.5 Litres of milk', 'milk', '1.5 L'],
   ['2 red onions', 'red onions', '2'],
   ['3x lemons', 'lemons', '3'],
   ['00 flour', '00 flour', null],

@@ -1,5 +1,7 @@
 export interface Unit {
   symbol: string;
+  /** Printed in place of a `symbol` that is easy to misread, as "1 l" is for "11". */
+  displaySymbol?: string;
   /** The symbol for more than one, where it differs. */
   plural?: string;
   /** Other spellings that people type. */
@@ -14,7 +16,12 @@ const UNITS: Unit[] = [
   { symbol: 'ml' },
   { symbol: 'cl', base: { symbol: 'ml', factor: 10 } },
   { symbol: 'dl', base: { symbol: 'ml', factor: 100 } },
-  { symbol: 'l', aliases: ['litre', 'litres'], base: { symbol: 'ml', factor: 1000 } },
+  {
+    symbol: 'l',
+    displaySymbol: 'L',
+    aliases: ['litre', 'litres'],
+    base: { symbol: 'ml', factor: 1000 },
+  },
   { symbol: 'tsp', aliases: ['teaspoon', 'teaspoons'] },
   { symbol: 'tbsp', aliases: ['tablespoon', 'tablespoons'], base: { symbol: 'tsp', factor: 3 } },
   { symbol: 'bag', plural: 'bags' },

@@ -6,12 +6,18 @@ import { CHOICE_COUNT, choiceIndexSchema, QUESTION_COUNT } from './schemas';
 export const DEFAULT_PASS_SCORE = 7;
 const MAX_REWARD_VALIDITY_DAYS = 365;
 
+/** Ignores empty choices, which have an error of their own. */
+function areChoicesDistinct(choices: string[]): boolean {
+  const nonEmptyChoices = choices.filter(choice => choice !== '');
+  return new Set(nonEmptyChoices).size === nonEmptyChoices.length;
+}
+
 const questionInputSchema = z.object({
   text: createTextSchema(120).min(1, 'Write the question.'),
   choices: z
     .array(createTextSchema(60).min(1, 'Write this choice.'))
     .length(CHOICE_COUNT, `Give ${CHOICE_COUNT} choices.`)
-    .refine(choices => new Set(choices).size === choices.length, 'Make each choice different.'),
+    .refine(areChoicesDistinct, 'Make each choice different.'),
   correctIndex: choiceIndexSchema,
   explanation: createTextSchema(200).min(1, 'Explain the answer.'),
   productId: idSchema.toLowerCase(),

@@ -8,6 +8,19 @@ function createDegreesSchema(limit: number): z.ZodNumber {
   return z.number(`Enter a number from −${limit} to ${limit}.`).min(-limit).max(limit);
 }
 
+function reportDuplicateDates(exceptions: { date: string }[], context: z.RefinementCtx): void {
+  const dates = exceptions.map(({ date }) => date);
+  dates.forEach((date, index) => {
+    if (dates.indexOf(date) < index) {
+      context.addIssue({
+        code: 'custom',
+        path: [index, 'date'],
+        message: 'This date is already listed.',
+      });
+    }
+  });
+}
+
 /** A store as an editor enters it, in a form or a spreadsheet. */
 export const storeInputSchema = z.object({
   code: createRequiredTextSchema(20, 'Enter the store’s code.')
@@ -29,10 +42,7 @@ export const storeInputSchema = z.object({
   exceptions: z
     .array(hoursExceptionSchema)
     .max(100, 'Use at most 100 special days.')
-    .refine(
-      exceptions => new Set(exceptions.map(({ date }) => date)).size === exceptions.length,
-      'List each date once.',
-    ),
+    .superRefine(reportDuplicateDates),
   notices: z
     .array(createRequiredTextSchema(300, 'Fill in or remove this notice.'))
     .max(5, 'Use at most 5 notices.'),

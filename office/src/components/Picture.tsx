@@ -9,16 +9,23 @@ interface PictureProps {
   /** The colour behind a cut-out, usually a department. */
   tint?: ColorName;
   size?: number;
+  /** The drawing shown when `imageKey` is null. */
+  fallbackUrl?: string;
 }
 
-export function Picture({ imageKey, tint = 'peach', size = 44 }: PictureProps): ReactNode {
+export function Picture({
+  imageKey,
+  tint = 'peach',
+  size = 44,
+  fallbackUrl = placeholderUrl,
+}: PictureProps): ReactNode {
   const image = getImageSet(imageKey);
   const isPhotograph = image?.isCutout === false;
   const rendition = size * 2 <= IMAGE_SIZES.small ? 'small' : 'medium';
   return (
     <Box
       component="img"
-      src={image?.[rendition] ?? placeholderUrl}
+      src={image?.[rendition] ?? fallbackUrl}
       alt=""
       sx={{
         display: 'block',

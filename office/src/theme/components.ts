@@ -51,6 +51,9 @@ export function createComponentOverrides(tokens: Palette): ThemeOptions['compone
     MuiPaper: {
       styleOverrides: { root: { backgroundImage: 'none' }, rounded: { borderRadius: radii.tile } },
     },
+    MuiSwitch: {
+      styleOverrides: { thumb: { boxSizing: 'border-box', border: `1px solid ${tokens.muted}` } },
+    },
     MuiChip: { styleOverrides: { root: { fontWeight: 600 } } },
     MuiTooltip: { styleOverrides: { tooltip: { borderRadius: radii.input } } },
     MuiTabs: {
@@ -83,6 +86,7 @@ export function createComponentOverrides(tokens: Palette): ThemeOptions['compone
     },
     // An invalid form focuses its first error, where an open list would cover the messages.
     RaAutocompleteInput: { defaultProps: { openOnFocus: false } },
+    RaConfirm: { styleOverrides: { root: { '& .MuiButton-startIcon': { display: 'none' } } } },
     RaDataTable: { defaultProps: { bulkActionButtons: false } },
   };
 }

@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@punnet/domain/calendar';
-import { type Draw, type DrawKind, getDrawStatus } from '@punnet/domain/draws';
+import { type Draw, getDrawStatus } from '@punnet/domain/draws';
 import { getImageSet } from '@punnet/domain/media';
 import { sql } from 'kysely';
 
@@ -82,22 +82,4 @@ export async function getDrawPage(
   const rows = await query.execute();
   const drawIds = rows.slice(0, PAGE_SIZE).map(row => row.id);
   return { drawIds, nextCursor: rows.length > PAGE_SIZE ? drawIds.at(-1) : undefined };
-}
-
-/** The open draw of `kind` that closes first. */
-export async function findOpenDrawId(
-  db: Database,
-  kind: DrawKind,
-  now: Date,
-): Promise<string | undefined> {
-  const draw = await db
-    .selectFrom('draw')
-    .select('id')
-    .where('kind', '=', kind)
-    .where('opensAt', '<=', now)
-    .where('closesAt', '>', now)
-    .orderBy('closesAt')
-    .limit(1)
-    .executeTakeFirst();
-  return draw?.id;
 }

@@ -10,7 +10,7 @@ import type { Database } from '../platform/database/connection';
 import type { Product as ProductTable } from '../platform/database/schema.generated';
 import { createNotFoundError } from '../platform/http/httpError';
 
-export function mapProductRow(row: Selectable<ProductTable>): Product {
+function mapProductRow(row: Selectable<ProductTable>): Product {
   return { ...row, image: getImageSet(row.imageKey) };
 }
 

@@ -14,6 +14,7 @@ export function DrawCard({ draw, entry }: DrawWithEntry): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const statusText = useDrawStatusText({ draw, entry });
+  const hasPendingPrize = entry?.outcome === 'offered' || entry?.outcome === 'claimed';
   const art = draw.contest ? (
     <Crate products={entry?.basket ?? draw.contest.houseBasket} width={ART_WIDTH} />
   ) : (
@@ -26,7 +27,7 @@ export function DrawCard({ draw, entry }: DrawWithEntry): ReactNode {
       eyebrow={t(`draws.kinds.${draw.kind}`)}
       title={draw.prize}
       detail={statusText}
-      isInverse={draw.status === 'open'}
+      isInverse={draw.status === 'open' || hasPendingPrize}
       onPress={() => navigation.navigate('Draw', { drawId: draw.id })}
     />
   );

@@ -1,6 +1,7 @@
 import CakeDrawing from '@punnet/brand/drawings/cake.svg';
 import ConfettiDrawing from '@punnet/brand/drawings/confetti.svg';
 import GiftDrawing from '@punnet/brand/drawings/gift.svg';
+import { getYear } from '@punnet/domain/calendar';
 import { formatDate } from '@punnet/domain/format';
 import { giftRoutes, type GiftTrigger, type UpcomingGift } from '@punnet/domain/gifts';
 import type { ReactNode } from 'react';
@@ -19,7 +20,11 @@ const triggerDrawings: Record<GiftTrigger, DrawingSource> = {
   date: GiftDrawing,
 };
 
-function GiftPanel({ gift }: { gift: UpcomingGift }): ReactNode {
+function formatGiftDate(date: string, today: string): string {
+  return formatDate(date, getYear(date) === getYear(today) ? 'dayMonth' : 'dayMonthYear');
+}
+
+function GiftPanel({ gift, today }: { gift: UpcomingGift; today: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <Panel accessible>
@@ -29,7 +34,7 @@ function GiftPanel({ gift }: { gift: UpcomingGift }): ReactNode {
           <Text variant="label">{gift.name}</Text>
           <Text variant="small" color="muted">
             {gift.date
-              ? t('game.gifts.onDate', { date: formatDate(gift.date, 'dayMonth') })
+              ? t('game.gifts.onDate', { date: formatGiftDate(gift.date, today) })
               : t('game.gifts.onFirstPurchase')}
           </Text>
         </Column>
@@ -45,5 +50,5 @@ export function UpcomingGifts(): ReactNode {
   // The phone's copy may hold gifts that have arrived since it was saved.
   return gifts
     .filter(gift => gift.date === null || gift.date > today)
-    .map(gift => <GiftPanel key={gift.id} gift={gift} />);
+    .map(gift => <GiftPanel key={gift.id} gift={gift} today={today} />);
 }

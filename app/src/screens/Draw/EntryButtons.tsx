@@ -56,7 +56,7 @@ export function EntryButtons({ draw, entry }: DrawWithEntry): ReactNode {
   }
   return (
     <>
-      {!entry && <EntryNote draw={draw} />}
+      {!entry && <EntryNote draw={draw} usesHouseBasket={draw.contest !== null} />}
       {draw.contest ? (
         <ButtonPair>
           <Button

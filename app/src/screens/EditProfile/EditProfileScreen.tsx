@@ -40,7 +40,7 @@ function ProfileForm({ member }: { member: Member }): ReactNode {
   return (
     <>
       <ScrollBody>
-        <Fact icon="mail-outline" label={t('account.email')} value={member.email} />
+        <Fact icon="mail-outline" label={t('account.email')} value={member.email} isSingleLine />
         <MemberFields
           firstName={form.getFieldProps('firstName')}
           postcode={form.getFieldProps('postcode')}

@@ -29,6 +29,7 @@ export function ProductSuggestions({ query, onSelect }: ProductSuggestionsProps)
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
+      style={styles.strip}
       contentContainerStyle={styles.content}
     >
       {products.map(product => (
@@ -47,7 +48,8 @@ export function ProductSuggestions({ query, onSelect }: ProductSuggestionsProps)
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  content: { gap: spacing.sm },
+  strip: { marginHorizontal: -spacing.gutter },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
   suggestion: {
     flexDirection: 'row',
     alignItems: 'center',

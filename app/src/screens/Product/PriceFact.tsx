@@ -13,12 +13,14 @@ export function PriceFact({ product }: { product: Product }): ReactNode {
   const { formatMoney } = useChain();
   const navigation = useNavigation();
   const offer = useOffersByProduct().get(product.id);
+  const price = formatMoney((offer ?? product).priceCents);
+  const separator = product.unit === 'kg' || product.unit === 'each' ? ' ' : ' · ';
 
   return (
     <Fact
       icon="pricetag-outline"
       label={offer ? t('offers.memberOffer') : t('products.usualPrice')}
-      value={`${formatMoney((offer ?? product).priceCents)} · ${formatUnit(product.unit, t)}`}
+      value={price + separator + formatUnit(product.unit, t)}
       onPress={offer && (() => navigation.navigate('Offer', { offerId: offer.id }, { pop: true }))}
     />
   );

@@ -23,7 +23,13 @@ function formatCount(count: number | undefined): string {
   return count === undefined ? '–' : formatNumber(count);
 }
 
-function Identity({ title, detail }: { title: string; detail: string }): ReactNode {
+interface IdentityProps {
+  title: string;
+  detail: string;
+  maxDetailLines?: number;
+}
+
+function Identity({ title, detail, maxDetailLines }: IdentityProps): ReactNode {
   const styles = useStyles();
   return (
     <Column gap="xs">
@@ -33,7 +39,7 @@ function Identity({ title, detail }: { title: string; detail: string }): ReactNo
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
-      <Text color="muted" align="center">
+      <Text color="muted" align="center" numberOfLines={maxDetailLines} ellipsizeMode="middle">
         {detail}
       </Text>
     </Column>
@@ -61,7 +67,7 @@ export function MemberHeader({ member }: { member: Member }): ReactNode {
 
   return (
     <Column gap="xs">
-      <Identity title={member.firstName} detail={member.email} />
+      <Identity title={member.firstName} detail={member.email} maxDetailLines={1} />
       <Button
         variant="link"
         isCompact

@@ -4,7 +4,7 @@ import { mediaRoutes } from '@punnet/domain/media';
 import type { Recipe, Step } from '@punnet/domain/recipes';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -13,10 +13,8 @@ import { Picture } from '../../components/Picture';
 import { useToast } from '../../components/Toast';
 import { useApiUrl, useIsOnline } from '../../libs/network';
 import { createStyles, useTheme } from '../../libs/theme';
+import { useIsShortWindow } from '../../libs/useIsShortWindow';
 import { useServices } from '../../services/runtime';
-
-/** Below this window height, the picture shrinks to leave room for the instruction. */
-const COMPACT_WINDOW_HEIGHT = 700;
 
 /** The dish's picture, which the step's video replaces on request. */
 export function StepMedia({ recipe, step }: { recipe: Recipe; step: Step }): ReactNode {
@@ -27,7 +25,7 @@ export function StepMedia({ recipe, step }: { recipe: Recipe; step: Step }): Rea
   const isOnline = useIsOnline();
   const toast = useToast();
   const { isLargeText } = useTheme();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || isLargeText;
+  const isCompact = useIsShortWindow() || isLargeText;
   const [isVideoOpen, setIsVideoOpen] = useState(false);
 
   function handleVideoError(): void {
@@ -59,13 +57,15 @@ export function StepMedia({ recipe, step }: { recipe: Recipe; step: Step }): Rea
   }
 
   return (
-    <View style={[styles.frame, isCompact && styles.compactFrame]}>
-      <Picture
-        image={recipe.image}
-        size="large"
-        tint={recipe.department}
-        style={StyleSheet.absoluteFill}
-      />
+    <View>
+      <View style={[styles.frame, isCompact && styles.compactFrame]}>
+        <Picture
+          image={recipe.image}
+          size="large"
+          tint={recipe.department}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
       {step.videoId !== null && (
         <View style={styles.videoAction}>
           {isOnline ? (
@@ -84,7 +84,7 @@ export function StepMedia({ recipe, step }: { recipe: Recipe; step: Step }): Rea
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   frame: {
     aspectRatio: 1.6,
     borderRadius: radii.banner,
@@ -93,11 +93,14 @@ const useStyles = createStyles(({ colors }) => ({
   },
   compactFrame: { aspectRatio: 2.6 },
   closeButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-  videoAction: {
-    position: 'absolute',
-    left: spacing.sm,
-    right: spacing.sm,
-    bottom: spacing.sm,
-    alignItems: 'flex-end',
-  },
+  // At large text sizes an overlay would cover the picture.
+  videoAction: isLargeText
+    ? { marginTop: spacing.sm, alignItems: 'flex-start' }
+    : {
+        position: 'absolute',
+        left: spacing.sm,
+        right: spacing.sm,
+        bottom: spacing.sm,
+        alignItems: 'flex-end',
+      },
 }));

@@ -30,7 +30,7 @@ export function TimerLink({ timer, onPress }: TimerLinkProps): ReactNode {
         name={timer.countdown.status === 'running' ? 'timer-outline' : 'pause'}
         color="brandText"
       />
-      <Text variant="label" numberOfLines={1} style={styles.name}>
+      <Text variant="label" numberOfLines={2} style={styles.name}>
         {name}
       </Text>
       <Text variant="price" color="brandText" style={styles.digits}>
@@ -46,6 +46,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.input,
     backgroundColor: colors.peach,
   },

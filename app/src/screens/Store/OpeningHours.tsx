@@ -14,6 +14,7 @@ import { Panel } from '../../components/Panel';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useOpeningStatus } from '../../features/stores/OpeningStatusText';
 import { createStyles } from '../../libs/theme';
 import { useToday } from '../../services/useServerTime';
 
@@ -23,13 +24,16 @@ interface DayRowProps {
   title: string;
   day: DayHours;
   isToday?: boolean;
+  /** The store won't open again on this day. */
+  hasClosed?: boolean;
 }
 
-function DayRow({ title, day, isToday = false }: DayRowProps): ReactNode {
+function DayRow({ title, day, isToday = false, hasClosed = false }: DayRowProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const variant = isToday ? 'bodyStrong' : 'body';
   const hours = day.ranges.map(range => `${range.open}–${range.close}`).join('\n');
+  const lastRange = day.ranges.at(-1);
 
   return (
     <View accessible style={styles.row}>
@@ -38,6 +42,11 @@ function DayRow({ title, day, isToday = false }: DayRowProps): ReactNode {
         {day.exceptionLabel !== undefined && (
           <Text variant="smallStrong" color="brandText">
             {day.exceptionLabel || t('stores.specialHours')}
+          </Text>
+        )}
+        {hasClosed && lastRange && (
+          <Text variant="small" color="muted">
+            {t('stores.closedSince', { time: lastRange.close })}
           </Text>
         )}
       </Column>
@@ -52,6 +61,7 @@ export function OpeningHours({ store }: { store: StoreSchedule }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const today = useToday(store.timeZone);
+  const status = useOpeningStatus(store);
   const laterExceptions = listLaterExceptions(store, today).slice(0, MAX_LATER_EXCEPTION_COUNT);
 
   return (
@@ -64,6 +74,7 @@ export function OpeningHours({ store }: { store: StoreSchedule }): ReactNode {
             title={day.date === today ? t('stores.today') : formatDate(day.date, 'weekday')}
             day={day}
             isToday={day.date === today}
+            hasClosed={day.date === today && status.kind === 'closedToday'}
           />
         ))}
         {laterExceptions.length > 0 && (

@@ -43,7 +43,9 @@ function PerishableList({ section }: { section: Section }): ReactNode {
               <PerishableRow perishable={item} onPress={() => setSelected(item)} />
             )}
             ListHeaderComponent={
-              <Notice icon="time-outline" message={t('receipts.useFirst.estimate')} />
+              section === 'toUse' ? (
+                <Notice icon="time-outline" message={t('receipts.useFirst.estimate')} />
+              ) : null
             }
             ListHeaderComponentStyle={styles.header}
             ListEmptyComponent={

@@ -83,8 +83,8 @@ export function ProductForm(): ReactNode {
         hint="Receipt lines with one of these codes or labels also show this product’s tips."
       >
         <FormRow>
-          <LinesInput source="alternateCodes" label="Other codes" helperText="One a line." />
-          <LinesInput source="tillLabels" label="Till labels" helperText="One a line." />
+          <LinesInput source="alternateCodes" label="Other codes" helperText="One per line." />
+          <LinesInput source="tillLabels" label="Till labels" helperText="One per line." />
         </FormRow>
       </FormSection>
       <FormSection title="No longer sold?">

@@ -13,7 +13,7 @@ import { ImportButton } from '../imports/ImportButton';
 import { DEPARTMENT_CHOICES, DEPARTMENT_NAMES } from './choices';
 
 const STATUS_CHOICES = [
-  { id: 'onSale', name: 'On sale' },
+  { id: 'onSale', name: 'In the app' },
   { id: 'archived', name: 'Archived' },
 ];
 const Column = DataTable.Col<OfficeProduct>;
@@ -30,7 +30,7 @@ function renderName({ imageKey, department, name, origin }: OfficeProduct): Reac
 }
 
 function renderStatus({ isArchived }: OfficeProduct): ReactNode {
-  return isArchived ? <Tag label="Archived" /> : <Tag label="On sale" tint="produce" />;
+  return isArchived ? <Tag label="Archived" /> : <Tag label="In the app" tint="produce" />;
 }
 
 export function ProductList(): ReactNode {

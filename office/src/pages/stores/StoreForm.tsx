@@ -29,7 +29,7 @@ export function StoreForm(): ReactNode {
         <LinesInput
           source="notices"
           label="Notices"
-          helperText="Optional. One a line, shown on the store’s page."
+          helperText="Optional. One per line, shown on the store’s page."
         />
       </FormSection>
       <FormSection

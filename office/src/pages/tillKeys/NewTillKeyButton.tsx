@@ -10,13 +10,24 @@ import {
 } from '@mui/material';
 import { officeTillKeyRoutes } from '@punnet/domain/office';
 import { type ReactNode, useState } from 'react';
-import { AutocompleteInput } from 'react-admin';
+import { AutocompleteInput, useNotify } from 'react-admin';
 
 import { useRouteMutation } from '../../api/hooks';
 import { FormDialog } from '../../components/FormDialog';
 import { useStoreChoices } from '../../inputs/useStoreChoices';
 
 function KeyDialog({ tillKey, onClose }: { tillKey: string; onClose: () => void }): ReactNode {
+  const notify = useNotify();
+
+  async function copyKey(): Promise<void> {
+    try {
+      await navigator.clipboard.writeText(tillKey);
+      notify('Key copied');
+    } catch {
+      notify('We couldn’t copy the key. Select it and copy it yourself.', { type: 'error' });
+    }
+  }
+
   return (
     <Dialog open fullWidth maxWidth="sm">
       <DialogTitle>Copy this key now</DialogTitle>
@@ -33,6 +44,9 @@ function KeyDialog({ tillKey, onClose }: { tillKey: string; onClose: () => void 
         />
       </DialogContent>
       <DialogActions>
+        <Button variant="outlined" onClick={() => void copyKey()}>
+          Copy
+        </Button>
         <Button variant="contained" onClick={onClose}>
           I’ve copied it
         </Button>

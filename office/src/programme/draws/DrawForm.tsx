@@ -18,9 +18,10 @@ import { DRAW_KIND_LABELS } from './labels';
 
 const DEFAULT_CLOSING_TIME = '20:00';
 
-// The form keeps the basket's values while its section is hidden.
+// The form keeps the values of the other kind's inputs while they are hidden.
 const formSchema = z.preprocess(
-  (draw: DrawInput) => (draw.kind === 'weekly' ? { ...draw, contest: null } : draw),
+  (draw: DrawInput) =>
+    draw.kind === 'weekly' ? { ...draw, contest: null } : { ...draw, imageKey: null },
   drawInputSchema,
 );
 
@@ -56,7 +57,7 @@ function DrawSections(): ReactNode {
         />
         <TextInput source="prize" />
         <TextInput source="description" multiline minRows={2} helperText="Optional." />
-        <PictureInput source="imageKey" label="Picture" />
+        {kind === 'weekly' && <PictureInput source="imageKey" label="Picture" />}
       </FormSection>
       {kind === 'basket' && <ContestSection />}
       <FormSection

@@ -14,6 +14,7 @@ import { RecordLink } from '../../components/RecordLink';
 import { DateTime } from '../../components/values';
 import { createChoices } from '../../inputs/choices';
 import { DrawStatusTag } from './DrawStatusTag';
+import { getDrawPicture } from './getDrawPicture';
 import { DRAW_KIND_LABELS } from './labels';
 
 const Column = DataTable.Col<OfficeDraw>;
@@ -56,7 +57,7 @@ export function DrawList(): ReactNode {
           source="prize"
           render={draw => (
             <PictureLabel
-              imageKey={draw.imageKey}
+              {...getDrawPicture(draw)}
               title={<RecordLink>{draw.prize}</RecordLink>}
               caption={DRAW_KIND_LABELS[draw.kind]}
             />

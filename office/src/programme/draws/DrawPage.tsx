@@ -16,6 +16,7 @@ import { DateTime } from '../../components/values';
 import { DrawStatusTag } from './DrawStatusTag';
 import { DrawTerms } from './DrawTerms';
 import { EntryTable } from './EntryTable';
+import { getDrawPicture } from './getDrawPicture';
 import { DRAW_KIND_LABELS } from './labels';
 import { PublicRecord } from './PublicRecord';
 import { WinnerTable } from './WinnerTable';
@@ -63,7 +64,7 @@ export function DrawPage(): ReactNode {
       actions={<DrawActions draw={draw} />}
     >
       <Stack direction="row" sx={{ alignItems: 'center', gap: 3 }}>
-        <Picture imageKey={draw.imageKey} size={104} />
+        <Picture {...getDrawPicture(draw)} size={104} />
         <Stack sx={{ gap: 1.5 }}>
           <Stack direction="row" sx={{ alignItems: 'center', gap: 1.5 }}>
             <Typography variant="h2">{DRAW_KIND_LABELS[draw.kind]}</Typography>

@@ -100,7 +100,7 @@ export function GamePage(): ReactNode {
             <FormRow>
               <NumberInput
                 source="winOneIn"
-                label="One play wins in"
+                label="Odds of winning: 1 in"
                 helperText="The app shows these odds."
               />
               <MoneyInput

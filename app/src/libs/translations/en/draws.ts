@@ -51,7 +51,7 @@ export const draws = {
     lostMessage:
       'Thank you for taking part. Every new draw gives you the same chance as everyone else.',
     offeredTitle: 'You won!',
-    offeredMessage: 'Choose where to collect your prize by {{deadline}}.',
+    offeredMessage: 'Claim by {{deadline}}, and choose the store where you’ll collect it.',
     claimedTitle: 'Your prize is waiting',
     claimedMessage: 'Show your card at the till and we’ll hand it over.',
     collectedTitle: 'Enjoy your prize',
@@ -86,7 +86,7 @@ export const draws = {
   shareMessage: '{{kind}} in the Punnet app: {{prize}}. Free to enter until {{date}}.',
   yourBasket: 'In your basket',
   houseBasket: 'The house basket',
-  houseBasketMessage: 'In a hurry? Enter takes this one, and you can change it until closing.',
+  houseBasketMessage: '“Enter” uses this basket. You can change it until closing.',
   addToList: 'Add my basket to the list',
   picksOnOffer: 'Your picks on offer now',
   enter: 'Enter',
@@ -95,7 +95,9 @@ export const draws = {
   fillBasket: 'Fill my basket',
   editBasket: 'Edit basket',
   joinToEnter: 'Join free to enter',
-  acceptRules: 'Ages {{age}}+. Entering accepts the rules.',
+  acceptRules: 'Ages {{age}}+. By entering, you accept the rules.',
+  acceptRulesWithHouseBasket:
+    '“Enter” uses the house basket. Ages {{age}}+. By entering, you accept the rules.',
   offlineMessage: 'You’re offline. Entering needs a connection.',
   reuseBasket: 'Enter again with this basket',
   showOpenDraw: 'See the open draw',
@@ -151,7 +153,7 @@ export const draws = {
   },
   rules: {
     title: 'Draw rules',
-    introduction: 'Entering accepts these rules. They can’t change once the draw is open.',
+    introduction: 'By entering, you accept these rules. They can’t change once the draw is open.',
     promoterTitle: 'Promoter',
     promoterText:
       '{{promoter}} runs this draw. Apple and Google are not sponsors and are not involved in any way.',

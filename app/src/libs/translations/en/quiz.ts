@@ -25,7 +25,7 @@ export const quiz = {
     rulesLabel: 'One entry each, with or without the quiz',
     start: 'Start the quiz',
     join: 'Join free to play',
-    acceptRules: 'Ages {{age}}+. Playing accepts the draw’s rules.',
+    acceptRules: 'Ages {{age}}+. By playing, you accept the draw’s rules.',
     offline: 'You’re offline. The quiz needs a connection.',
     cardBlocked: 'Your card is unavailable. Please ask in any store.',
     tooLateTitle: 'Too late for this one',

@@ -26,6 +26,7 @@ export const stores = {
   openUntil: 'Open until {{time}}',
   opensAt: 'Opens at {{time}}',
   closedToday: 'Closed today',
+  closedSince: 'Closed since {{time}}',
   nextOpening: 'Next open',
   dateAndTime: '{{date}} at {{time}}',
   address: 'Address',

@@ -111,9 +111,9 @@ export const groceryProducts: DemoProduct[] = [
     department: 'grocery',
     picture: 'noto:glass-of-milk',
     origin: 'Normandy',
-    unit: '1 l bottle',
+    unit: '1 L bottle',
     priceCents: 165,
-    portion: { label: '1 l bottle', valueCents: 165 },
+    portion: { label: '1 L bottle', valueCents: 165 },
     description:
       'Fresh, pasteurised milk from herds that graze for much of the year. It is heated more gently than long-life milk, so it still tastes of cream.',
     seasonMonths: [],
