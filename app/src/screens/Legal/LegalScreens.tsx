@@ -13,9 +13,14 @@ function LegalDocument({ name }: { name: 'rules' | 'privacy' }): ReactNode {
   const { t } = useTranslation();
   const chain = useChain();
   const { api } = useServices();
+  const { companyName, contactEmail } = chain;
+  const contactAdvice = contactEmail
+    ? t('legal.askByEmail', { companyName, contactEmail })
+    : t('legal.askInStore', { companyName });
   const sections = t(`legal.${name}`, {
     returnObjects: true,
-    companyName: chain.companyName,
+    companyName,
+    contactAdvice,
     pointPrice: chain.formatMoney(chain.centsPerPoint),
     pointsPerVoucher: chain.pointsPerVoucher,
     voucherValue: chain.formatMoney(chain.voucherValueCents),

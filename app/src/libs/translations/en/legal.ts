@@ -22,6 +22,8 @@ export const legal = {
       text: 'You can leave at any time, and your points and rewards end with your account. We may block a card that is misused.',
     },
   ],
+  askInStore: 'Ask {{companyName}} in any store.',
+  askByEmail: 'Ask {{companyName}} at {{contactEmail}}, or in any store.',
   privacyTitle: 'Privacy notice',
   privacy: [
     {
@@ -46,7 +48,7 @@ export const legal = {
     },
     {
       heading: 'Questions and complaints',
-      text: 'Ask {{companyName}} in any store. You can also complain to the data protection authority of your country.',
+      text: '{{contactAdvice}} You can also complain to the data protection authority of your country.',
     },
   ],
 };
