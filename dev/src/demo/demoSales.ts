@@ -12,8 +12,8 @@ import { buildProductLine } from './tillLines';
 
 const PRODUCT_COUNTS: Record<Department, number> = {
   produce: 4,
-  grocery: 2,
-  cheese: 1,
+  grocery: 3,
+  cheese: 2,
   butcher: 1,
   fish: 1,
 };
