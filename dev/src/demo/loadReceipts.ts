@@ -4,7 +4,7 @@ import { scanCard } from '@punnet/server/card/scans';
 import { createTokenRefreshHandler } from '@punnet/server/card/tokens';
 import { getChainDate } from '@punnet/server/chain/chainDate';
 import type { ServerContext } from '@punnet/server/platform/context';
-import { postReceipt } from '@punnet/server/receipts/postReceipt';
+import { createReceiptHandler } from '@punnet/server/receipts/postReceipt';
 import { findLatestReceipt } from '@punnet/server/receipts/receiptSummaries';
 import { redeemReward } from '@punnet/server/rewards/redemptions';
 import { listAvailableRewards } from '@punnet/server/rewards/rewards';
@@ -79,7 +79,7 @@ async function replaySale(context: ServerContext, card: DemoCard, sale: DemoSale
     }
   }
 
-  await postReceipt(pastContext, storeId, {
+  await createReceiptHandler(pastContext)(storeId, {
     reference,
     cardNumber: card.cardNumber,
     purchasedAt: saleTime.toISOString(),

@@ -12,7 +12,9 @@ import { revokeCardToken } from './tokens';
 const CARD_NUMBER_PREFIX = '29';
 
 /** The id of the card that has `cardNumber`, or had it before a replacement. */
-export function selectCardIdByNumber(cardNumber: string): RawBuilder<string | null> {
+export function selectCardIdByNumber(
+  cardNumber: string | RawBuilder<string>,
+): RawBuilder<string | null> {
   return sql`coalesce(
     (select id from card where number = ${cardNumber}),
     (select card_id from replaced_card_number where number = ${cardNumber})

@@ -1,16 +1,19 @@
-import { hash } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 import { getGoodsCents, getLineSavedCents } from '@punnet/domain/receipts';
 import { normalizeSearchText } from '@punnet/domain/search';
 import type { TillLine, TillReceipt } from '@punnet/domain/till';
 import { sql } from 'kysely';
+import map from 'lodash/map.js';
 import sumBy from 'lodash/sumBy.js';
 
 import type { ServerContext } from '../platform/context';
+import { buildBatchArray } from '../platform/database/batchedQuery';
 import type { Database } from '../platform/database/connection';
 import { buildEarningCte, RECORD_EARNING_CTES } from '../points/earning';
 
 export interface NewReceipt extends Omit<TillReceipt, 'lines' | 'purchasedAt'> {
+  id: string;
   storeId: string;
   purchasedAt: Date;
   goodsCents: number;
@@ -49,6 +52,7 @@ export function buildNewReceipt(storeId: string, { lines, ...header }: TillRecei
   const content = [header.cardNumber, purchasedAt.getTime(), header.totalCents, linesJson].join();
   return {
     ...header,
+    id: randomUUID(),
     storeId,
     purchasedAt,
     goodsCents: getGoodsCents(lines),
@@ -59,42 +63,64 @@ export function buildNewReceipt(storeId: string, { lines, ...header }: TillRecei
   };
 }
 
+function buildReceiptRow(receipt: NewReceipt): object {
+  return {
+    id: receipt.id,
+    store_id: receipt.storeId,
+    reference: receipt.reference,
+    content_hash: `\\x${receipt.contentHash.toString('hex')}`,
+    purchased_at: receipt.purchasedAt,
+    total_cents: receipt.totalCents,
+    goods_cents: receipt.goodsCents,
+    saved_cents: receipt.savedCents,
+    item_count: receipt.itemCount,
+  };
+}
+
 /**
- * Stores a receipt, its lines and its points in one statement. It stores nothing, and resolves to
- * undefined, if the reference exists, the card is unusable, or the new balance would need settling
- * and `willSettle` is false.
+ * Stores receipts, their lines and their points in one statement. It leaves a receipt out, with an
+ * undefined result, if its reference exists, or its card is unusable or has another of `receipts`.
+ * Unless `willSettle`, it also leaves out one whose card is locked or would need settling.
  */
-export async function insertReceipt(
+export async function insertReceipts(
   { clock, settings }: ServerContext,
   db: Database,
-  receipt: NewReceipt,
+  receipts: readonly NewReceipt[],
   { willSettle }: { willSettle: boolean },
-): Promise<InsertedReceipt | undefined> {
-  const { cardNumber, goodsCents } = receipt;
+): Promise<(InsertedReceipt | undefined)[]> {
   const { centsPerPoint, pointsPerVoucher } = settings.chain;
+  const receiptRows = buildBatchArray(receipts.map(buildReceiptRow), 'json');
+  const cardNumbers = buildBatchArray(map(receipts, 'cardNumber'), 'text');
+  const lines = buildBatchArray(map(receipts, 'linesJson'), 'json');
 
   const { rows } = await sql<InsertedReceipt>`
-    with ${buildEarningCte({ cardNumber, goodsCents, centsPerPoint })},
+    with sale as (
+      select receipt.*, card_number, lines
+      from unnest(${receiptRows}, ${cardNumbers}, ${lines}) as input (receipt_row, card_number, lines),
+        json_populate_record(null::receipt, receipt_row) as receipt
+    ),
+    ${buildEarningCte(centsPerPoint, { skipsLockedCards: !willSettle })},
     new_receipt as (
-      insert into receipt (member_id, points_earned, store_id, reference, content_hash,
+      insert into receipt (id, member_id, points_earned, store_id, reference, content_hash,
         purchased_at, received_at, total_cents, goods_cents, saved_cents, item_count)
-      select member_id, points_earned, ${receipt.storeId}, ${receipt.reference},
-        ${receipt.contentHash}, ${receipt.purchasedAt}, ${clock.now()}, ${receipt.totalCents},
-        ${goodsCents}, ${receipt.savedCents}, ${receipt.itemCount}
-      from earning
+      select id, earning.member_id, earning.points_earned, store_id, reference, content_hash,
+        purchased_at, ${clock.now()}, total_cents, goods_cents, saved_cents, item_count
+      from sale join earning on earning.receipt_id = sale.id
       where ${willSettle} or (new_balance >= 0 and new_balance < ${pointsPerVoucher})
+      -- Concurrent statements that share references cannot deadlock in this order.
+      order by store_id, reference
       on conflict (store_id, reference) do nothing
       returning id, received_at
     ),
     new_lines as (
       insert into receipt_line (receipt_id, position, kind, qty, unit_cents, saved_cents,
         amount_cents, unit, code, label, search_label)
-      select new_receipt.id, position, kind, qty, unit_cents, saved_cents,
+      select id, position, kind, qty, unit_cents, line.saved_cents,
         amount_cents, unit, code, label, search_label
-      from new_receipt, json_populate_recordset(null::receipt_line, ${receipt.linesJson})
+      from new_receipt join sale using (id), json_populate_recordset(null::receipt_line, lines) line
     ),
     ${RECORD_EARNING_CTES}
-    select new_receipt.id, earning.card_id, earning.points_earned from new_receipt, earning
+    select id, card_id, points_earned from new_receipt join earning on earning.receipt_id = id
   `.execute(db);
-  return rows[0];
+  return receipts.map(({ id }) => rows.find(row => row.id === id));
 }

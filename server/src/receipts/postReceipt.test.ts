@@ -125,3 +125,44 @@ describe('a repeat', () => {
     expect((await postSale()).status).toBe(201);
   });
 });
+
+describe('concurrent receipts', () => {
+  it('give each member their own lines and points', async () => {
+    const members = await Promise.all(times(6, () => createTestMember(server)));
+
+    const responses = await Promise.all(
+      members.map((buyer, index) =>
+        postTestReceipt(till, buyer, { lines: [{ amountCents: index * 100 }] }),
+      ),
+    );
+
+    for (const [index, buyer] of members.entries()) {
+      const receipt = await buyer.call(receiptRoutes.getReceipt, { params: responses[index].body });
+      expect(receipt.body.lines).toMatchObject([{ amountCents: index * 100 }]);
+      expect((await buyer.call(cardRoutes.getCard)).body.points).toBe(index);
+    }
+  });
+
+  it('all count when they are for one card', async () => {
+    await Promise.all(times(6, index => postSale({ reference: `T${index}` })));
+
+    expect(await getStoredTotals()).toEqual({ receiptCount: 6, points: 6 });
+  });
+
+  it('conflict when different cards use one reference', async () => {
+    const { cardNumber } = await createTestMember(server);
+
+    const responses = await Promise.all([postSale(), postSale({ cardNumber })]);
+
+    expect(countBy(responses, 'status')).toEqual({ 201: 1, 409: 1 });
+  });
+
+  it('are not refused together with one for an unknown card', async () => {
+    const responses = await Promise.all([
+      postSale({ reference: 'T2', cardNumber: '2900000000001' }),
+      postSale(),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([422, 201]);
+  });
+});

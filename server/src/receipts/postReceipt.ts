@@ -7,13 +7,14 @@ import sumBy from 'lodash/sumBy.js';
 
 import { selectCardIdByNumber } from '../card/cards';
 import type { ServerContext } from '../platform/context';
+import { createBatchedQuery } from '../platform/database/batchedQuery';
 import type { Database } from '../platform/database/connection';
 import { HttpError } from '../platform/http/httpError';
 import { settleBalance } from '../points/ledger';
 import {
   buildNewReceipt,
   type InsertedReceipt,
-  insertReceipt,
+  insertReceipts,
   type NewReceipt,
 } from './insertReceipt';
 
@@ -69,40 +70,46 @@ async function findOriginal(db: Database, receipt: NewReceipt): Promise<PostedRe
   return original && { ...original, isRepeat: true };
 }
 
-/** Most receipts take one statement. One that grants or withdraws vouchers takes a transaction. */
-async function storeReceipt(
+function insertAndSettle(
   context: ServerContext,
   receipt: NewReceipt,
 ): Promise<InsertedReceipt | undefined> {
-  async function insertAndSettle(transaction: Database): Promise<InsertedReceipt | undefined> {
-    const inserted = await insertReceipt(context, transaction, receipt, { willSettle: true });
+  return context.db.transaction().execute(async transaction => {
+    const [inserted] = await insertReceipts(context, transaction, [receipt], { willSettle: true });
     if (inserted) {
       await settleBalance(context, transaction, inserted.cardId);
     }
     return inserted;
-  }
-
-  const inserted = await insertReceipt(context, context.db, receipt, { willSettle: false });
-  return inserted ?? context.db.transaction().execute(insertAndSettle);
+  });
 }
 
 /** Counts a receipt exactly once. A repeat or a conflict takes precedence over any refusal. */
-export async function postReceipt(
+export function createReceiptHandler(
   context: ServerContext,
-  storeId: string,
-  tillReceipt: TillReceipt,
-): Promise<PostedReceipt> {
-  const receipt = buildNewReceipt(storeId, tillReceipt);
-  const contentError = findContentError(tillReceipt, context.clock.now());
+): (storeId: string, tillReceipt: TillReceipt) => Promise<PostedReceipt> {
+  const { db, clock } = context;
+  const insertInBatch = createBatchedQuery((receipts: readonly NewReceipt[]) =>
+    insertReceipts(context, db, receipts, { willSettle: false }),
+  );
 
-  const inserted = contentError ? undefined : await storeReceipt(context, receipt);
-  if (inserted) {
-    return { ...inserted, isRepeat: false };
+  /** Most receipts share a statement. One that it leaves out takes a transaction of its own. */
+  async function storeReceipt(receipt: NewReceipt): Promise<InsertedReceipt | undefined> {
+    return (await insertInBatch(receipt)) ?? insertAndSettle(context, receipt);
   }
 
-  const original = await findOriginal(context.db, receipt);
-  if (original) {
-    return original;
-  }
-  throw contentError ?? (await createCardError(context.db, receipt.cardNumber));
+  return async (storeId, tillReceipt) => {
+    const receipt = buildNewReceipt(storeId, tillReceipt);
+    const contentError = findContentError(tillReceipt, clock.now());
+
+    const inserted = contentError ? undefined : await storeReceipt(receipt);
+    if (inserted) {
+      return { ...inserted, isRepeat: false };
+    }
+
+    const original = await findOriginal(db, receipt);
+    if (original) {
+      return original;
+    }
+    throw contentError ?? (await createCardError(db, receipt.cardNumber));
+  };
 }

@@ -4,7 +4,7 @@ import { scanCard } from '../card/scans';
 import { getChainDate } from '../chain/chainDate';
 import { getOfferSchedule } from '../offers/offerSchedule';
 import type { Feature } from '../platform/feature';
-import { postReceipt } from '../receipts/postReceipt';
+import { createReceiptHandler } from '../receipts/postReceipt';
 import { redeemReward } from '../rewards/redemptions';
 import { listAvailableRewards } from '../rewards/rewards';
 import { getStore } from '../stores/stores';
@@ -12,6 +12,8 @@ import { cancelSale } from './cancelSale';
 
 export const tillFeature: Feature = {
   registerRoutes(router, context) {
+    const postReceipt = createReceiptHandler(context);
+
     router.handle(tillRoutes.validateCard, async ({ caller, body }) => {
       const { memberId, ...scan } = await scanCard(context, caller.storeId, body.token);
       const rewards = await listAvailableRewards(context.db, memberId, getChainDate(context));
@@ -35,7 +37,7 @@ export const tillFeature: Feature = {
     });
 
     router.handle(tillRoutes.postReceipt, async ({ caller, body, reply }) => {
-      const { id, pointsEarned, isRepeat } = await postReceipt(context, caller.storeId, body);
+      const { id, pointsEarned, isRepeat } = await postReceipt(caller.storeId, body);
       void reply.code(isRepeat ? 200 : 201);
       return { id, pointsEarned };
     });

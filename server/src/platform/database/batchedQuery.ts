@@ -21,7 +21,7 @@ export function createBatchedQuery<Input, Result>(
 /** An array parameter. The subquery hides its length, so that one plan serves every batch. */
 export function buildBatchArray(
   values: readonly unknown[],
-  type: 'bigint' | 'bytea' | 'uuid',
+  type: 'bigint' | 'bytea' | 'json' | 'text' | 'uuid',
 ): RawBuilder<unknown> {
   const arrayType = sql.raw(`${type}[]`);
   return sql`(select ${values}::${arrayType})::${arrayType}`;
