@@ -6,8 +6,8 @@ import { z } from 'zod';
 import type { DeviceStorage, KeyValueStore } from './device';
 
 export const QUERY_KEY_PREFIX = 'cache';
-/** At up to 3 bytes a character, this is well under the 2 MB that Android can read back. */
-export const MAX_QUERY_LENGTH = 250_000;
+/** At up to 3 bytes a character, this is under the 2 MB that Android can read back. */
+export const MAX_QUERY_LENGTH = 600_000;
 export const MAX_QUERIES_PER_ROUTE = 100;
 export const WRITES_PER_EVICTION = 20;
 
