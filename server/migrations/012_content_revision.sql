@@ -1,4 +1,4 @@
--- Names the last transaction that changed a product or a recipe. Servers reload both when it differs.
+-- Names the last transaction that changed a product, recipe or offer. Servers reload when it differs.
 create table content_revision (
   is_singleton boolean primary key default true check (is_singleton),
   transaction_id text not null
