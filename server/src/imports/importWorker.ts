@@ -1,5 +1,3 @@
-import { constants, setPriority } from 'node:os';
-
 import type { ImportKind, ImportPreview, SpreadsheetKind } from '@punnet/domain/imports';
 import type { ImportReport } from '@punnet/domain/office';
 import countBy from 'lodash/countBy.js';
@@ -23,8 +21,6 @@ interface FileTask extends TaskContext {
   kind: ImportKind;
   bytes: Uint8Array;
 }
-
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 
 async function withDatabase<Result>(
   { databaseUrl, statementTimeoutMs }: Settings,
