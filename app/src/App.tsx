@@ -2,7 +2,6 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Deferred } from './components/Deferred';
 import { ToastProvider } from './components/Toast';
 import { CardProvider } from './features/card/CardProvider';
 import { ListProvider } from './features/list/ListProvider';
@@ -38,9 +37,7 @@ export function App({ services }: { services: Services }): ReactNode {
                   <AppNavigation />
                 </RecipeTimersProvider>
               </ListProvider>
-              <Deferred>
-                <OfflineContentLoader />
-              </Deferred>
+              <OfflineContentLoader />
             </CardProvider>
           </ToastProvider>
         </RuntimeProvider>

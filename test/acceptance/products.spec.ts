@@ -1,10 +1,9 @@
 import { expect, test } from '../support/fixtures';
+import { waitForStoredCollection } from '../support/storedCollections';
 
-test('a guest finds an unopened product offline, typing no ligature', async ({ phone, page }) => {
+test('a guest finds an unopened product offline, typing no ligature', async ({ phone }) => {
   await phone.launch('home', { email: null });
-  await page.waitForFunction(() =>
-    Object.keys(localStorage).some(key => key.includes('/products/manifest')),
-  );
+  await waitForStoredCollection(phone, 'products');
   await phone.setDevice({ network: 'offline' });
   await phone.openLink('kitchen?section=products');
 

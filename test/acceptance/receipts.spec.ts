@@ -3,6 +3,7 @@ import { createTestMember } from '@punnet/server/test/factories';
 import { postTestReceipt } from '@punnet/server/test/saleFactories';
 
 import { expect, test } from '../support/fixtures';
+import { waitForStoredCollection } from '../support/storedCollections';
 
 const LATEST_DEMO_RECEIPT = /Tuesday 5 January/;
 
@@ -48,10 +49,12 @@ test('an unopened receipt and its tips open offline, without food that has spoil
   await page.waitForFunction(() =>
     Object.values(localStorage).some(value => value.includes('T03-20270105-1812')),
   );
+  await waitForStoredCollection(phone, 'products');
 
   await phone.setDevice({ network: 'offline' });
-  await phone.advanceClock(DAY_MS);
   await phone.openLink('receipts');
+  // After the restart, so that no response in flight carries the server's new time.
+  await phone.advanceClock(DAY_MS);
   await phone.tap(LATEST_DEMO_RECEIPT);
 
   await expect(phone.getButton('Rib-eye steak, Tomorrow')).toBeVisible();

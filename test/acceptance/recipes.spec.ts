@@ -2,6 +2,7 @@ import { getDemoId } from '@punnet/dev/demo/demoIds';
 import { MINUTE_MS } from '@punnet/domain/calendar';
 
 import { expect, test } from '../support/fixtures';
+import { waitForStoredCollection } from '../support/storedCollections';
 
 const PRAWN_RICE_LINK = `recipes/${getDemoId('recipe', 'Prawn and chard rice')}`;
 
@@ -65,11 +66,9 @@ test('the web view loads the step video from the server', async ({ phone, page }
   await expect(page.frameLocator('iframe').locator('video')).toBeVisible();
 });
 
-test('a guest finds and plays an unopened recipe offline', async ({ phone, page }) => {
+test('a guest finds and plays an unopened recipe offline', async ({ phone }) => {
   await phone.launch('list', { email: null });
-  await page.waitForFunction(() =>
-    Object.keys(localStorage).some(key => key.includes('/recipes/manifest')),
-  );
+  await waitForStoredCollection(phone, 'recipes');
   await phone.setDevice({ network: 'offline' });
   await phone.openLink('kitchen');
 

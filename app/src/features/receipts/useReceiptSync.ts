@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@punnet/domain/calendar';
 import { pointsRoutes } from '@punnet/domain/points';
 import { receiptRoutes } from '@punnet/domain/receipts';
 import { rewardRoutes } from '@punnet/domain/rewards';
@@ -6,6 +7,7 @@ import { useEffect } from 'react';
 
 import { useChangeEffect } from '../../libs/useChangeEffect';
 import { useApiCache, useApiQuery } from '../../services/apiQueries';
+import { useRuntime } from '../../services/runtime';
 import { usePagedQuery } from '../../services/usePagedQuery';
 import { useCard } from '../card/CardProvider';
 import { useRewards } from '../rewards/useRewards';
@@ -45,16 +47,24 @@ function useRefreshAfterSale(): void {
   const { invalidate } = useApiCache();
   const { card, refreshPoints } = useCard();
   const { data: latest } = useApiQuery(receiptRoutes.getLatestReceipt, {});
+  const { serverClock } = useRuntime();
+  const receivedAt = latest?.receipt?.receivedAt;
+  const isSaleRecent =
+    receivedAt !== undefined && serverClock.now() - Date.parse(receivedAt) < MINUTE_MS;
+
+  function refreshSaleData(): void {
+    refreshPoints();
+    void invalidate(...ROUTES_CHANGED_BY_SALE);
+  }
 
   // The card refreshes each minute on every screen, so it may be the first sign of a sale.
   useChangeEffect(
     card?.points,
     () => void invalidate(receiptRoutes.getLatestReceipt, rewardRoutes.listRewards),
   );
-  useChangeEffect(latest, () => {
-    refreshPoints();
-    void invalidate(...ROUTES_CHANGED_BY_SALE);
-  });
+  useChangeEffect(latest, refreshSaleData);
+  // A sale during the launch is already in the first `latest`, but maybe not in other responses.
+  useChangeEffect(isSaleRecent, refreshSaleData);
 }
 
 /** Keeps recent receipts, and what follows from them, on the phone and up to date. Mount it once. */

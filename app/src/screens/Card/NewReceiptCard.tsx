@@ -2,14 +2,13 @@ import ReceiptDrawing from '@punnet/brand/drawings/receipt.svg';
 import { MINUTE_MS, SECOND_MS } from '@punnet/domain/calendar';
 import { receiptRoutes } from '@punnet/domain/receipts';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 
 import { Drawing } from '../../components/Drawing';
 import { useToast } from '../../components/Toast';
 import { WideCard } from '../../components/WideCard';
-import { useCard } from '../../features/card/CardProvider';
 import { formatPointsEarned } from '../../features/points/pointsText';
 import { useIsOnline } from '../../libs/network';
 import { useTheme } from '../../libs/theme';
@@ -35,7 +34,6 @@ export function NewReceiptCard(): ReactNode {
   const { formatMoney } = useChain();
   const navigation = useNavigation();
   const toast = useToast();
-  const { refreshPoints } = useCard();
   const now = useServerTime();
   const isActive = useIsScreenActive();
   const isBelowFold = useIsBelowFold();
@@ -44,13 +42,6 @@ export function NewReceiptCard(): ReactNode {
   const { data } = useApiQuery(receiptRoutes.getLatestReceipt, {}, { refetchInterval });
   const receipt = data?.receipt;
   const isNew = receipt && now - Date.parse(receipt.receivedAt) < DISPLAY_DURATION_MS;
-
-  // At launch, the receipt may be in the first response yet newer than the fetched points.
-  useEffect(() => {
-    if (isNew) {
-      refreshPoints();
-    }
-  }, [isNew, refreshPoints]);
 
   function openReceipt(receiptId: string): void {
     navigation.navigate('Receipt', { receiptId });
