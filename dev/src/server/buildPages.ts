@@ -8,7 +8,7 @@ import { resolveProjectPath } from '@punnet/server/platform/paths';
  * child process, since Vite's `build()` would set NODE_ENV for the workbench too.
  */
 export async function buildServedPages(): Promise<void> {
-  await promisify(exec)('npm run build -w game -w office --if-present', {
+  await promisify(exec)('npm run build -w game -w office', {
     cwd: resolveProjectPath(),
   });
 }
