@@ -7,8 +7,8 @@ import { HttpError } from '../platform/http/httpError';
 import { selectCandidates } from './candidates';
 import { getDraw } from './draws';
 
-/** Small enough that hashing one batch holds the event loop for a few milliseconds. */
-export const TICKET_BATCH_SIZE = 2000;
+/** Small enough that hashing one batch holds the event loop for about a millisecond. */
+export const TICKET_BATCH_SIZE = 500;
 
 /** Yields a draw's ticket codes in ascending order. */
 export async function* readTicketBatches(db: Database, drawId: string): AsyncGenerator<string[]> {
