@@ -2,7 +2,12 @@ import { loadEnvironment } from '@punnet/server/platform/settings';
 import which from 'which';
 
 // The headless shell comes first, since it draws no browser window around each test's page.
-const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function findChromium(): string {
   const executablePath =
