@@ -36,11 +36,12 @@ test('a 7-minute timer has 2:00 left after a step change and 5 minutes locked', 
   page,
 }) => {
   await phone.launch(PRAWN_RICE_LINK);
+  await waitForStoredCollection(phone, 'recipes');
+  // After an offline restart, no response is in flight to correct the frozen clock.
+  await phone.setDevice({ network: 'offline' });
+  await phone.openLink(PRAWN_RICE_LINK);
   await phone.tap('Play');
   await phone.tap('Next step');
-  // Frozen and offline, the phone's clock moves only when the test moves it.
-  await page.waitForLoadState('networkidle');
-  await phone.setDevice({ network: 'offline' });
   const startTime = Date.now();
   await page.clock.setFixedTime(startTime);
   await phone.tap('Start timer');

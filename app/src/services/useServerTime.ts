@@ -1,7 +1,8 @@
 import { getLocalDate, MINUTE_MS, SECOND_MS } from '@punnet/domain/calendar';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { useRuntime } from './runtime';
+import { getTicker } from './ticker';
 import { useChain } from './useChain';
 
 /** The server's time in epoch milliseconds, rounded down to `resolutionMs`. Re-renders on change. */
@@ -9,13 +10,7 @@ export function useServerTime(resolutionMs: number = MINUTE_MS): number {
   const { serverClock } = useRuntime();
 
   // Polling also notices a clock correction and a return from the background.
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const timer = setInterval(onChange, Math.min(SECOND_MS, resolutionMs / 4));
-      return () => clearInterval(timer);
-    },
-    [resolutionMs],
-  );
+  const subscribe = getTicker(Math.min(SECOND_MS, resolutionMs / 4));
   return useSyncExternalStore(
     subscribe,
     () => Math.floor(serverClock.now() / resolutionMs) * resolutionMs,

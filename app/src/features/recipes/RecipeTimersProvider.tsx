@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useEffect, useState } from 'react';
 
 import { useRequiredContext } from '../../libs/useRequiredContext';
-import { useDeviceValue, useServices } from '../../services/runtime';
+import { useDeviceValue, useRuntime } from '../../services/runtime';
 import { TimerMonitor } from './TimerMonitor';
 import { createTimerStore, type RecipeTimer, type TimerStore } from './timerStore';
 
@@ -17,8 +17,8 @@ export function useRecipeTimers(recipeId: string): RecipeTimer[] {
 
 /** Sits above the navigator, so that a timer reports its end on any screen. */
 export function RecipeTimersProvider({ children }: { children: ReactNode }): ReactNode {
-  const { storage } = useServices();
-  const [store] = useState(() => createTimerStore(storage));
+  const runtime = useRuntime();
+  const [store] = useState(() => createTimerStore(runtime));
   const hasRunningTimer = useDeviceValue(store).some(timer => timer.countdown.status === 'running');
 
   useEffect(() => void store.load(), [store]);

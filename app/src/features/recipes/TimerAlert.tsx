@@ -2,7 +2,7 @@ import StopwatchDrawing from '@punnet/brand/drawings/stopwatch.svg';
 import { radii, spacing } from '@punnet/brand/tokens';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Vibration } from 'react-native';
+import { Vibration } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
@@ -11,6 +11,7 @@ import { Panel } from '../../components/Panel';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../libs/theme';
+import { useAnnouncement } from '../../libs/useAnnouncement';
 import type { RecipeTimer } from './timerStore';
 
 const VIBRATION_PATTERN_MS = [0, 600, 1400];
@@ -29,11 +30,11 @@ export function TimerAlert({ timer, onExtend, onDismiss }: TimerAlertProps): Rea
   const title = t('recipes.timer.finished');
   const timerName = t('recipes.timer.name', { order: timer.stepOrder, label: timer.label });
 
+  useAnnouncement(`${title}. ${timerName}`);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${timerName}`);
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
     return () => Vibration.cancel();
-  }, [title, timerName]);
+  }, []);
 
   return (
     <Panel role="alert" tint="peach" style={[styles.alert, { top: insets.top + spacing.sm }]}>

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@punnet/domain/calendar';
-import { createCountdown, getRemainingSeconds, startCountdown } from '@punnet/domain/recipes';
+import { createCountdown, getRemainingSeconds } from '@punnet/domain/recipes';
 import type { ReactNode } from 'react';
 
 import { useDeviceValue } from '../../services/runtime';
@@ -16,7 +16,6 @@ export function useFinishedTimer(store: TimerStore): RecipeTimer | undefined {
 
 /** Watches the clock, and shows the alerts of finished timers one at a time. */
 export function TimerMonitor({ store }: { store: TimerStore }): ReactNode {
-  const now = useServerTime(SECOND_MS);
   const timer = useFinishedTimer(store);
 
   if (!timer) {
@@ -26,7 +25,7 @@ export function TimerMonitor({ store }: { store: TimerStore }): ReactNode {
     <TimerAlert
       key={`${timer.recipeId}/${timer.stepOrder}`}
       timer={timer}
-      onExtend={() => store.saveTimer({ ...timer, countdown: startCountdown(EXTENSION, now) })}
+      onExtend={() => store.startTimer({ ...timer, countdown: EXTENSION })}
       onDismiss={() => store.removeTimer(timer)}
     />
   );

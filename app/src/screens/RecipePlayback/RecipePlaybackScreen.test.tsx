@@ -1,7 +1,7 @@
 import { createTestPhone, renderApp } from '@punnet/dev/testing';
 import { MINUTE_MS, SECOND_MS } from '@punnet/domain/calendar';
 import { recipeRoutes } from '@punnet/domain/recipes';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
 
 const stepDefaults = { ingredientIndexes: [], videoId: null };
@@ -53,6 +53,14 @@ it('keeps the screen awake until playback is closed', async () => {
   await pressButton('Close');
 
   expect(phone.device.getState().isKeptAwake).toBe(false);
+});
+
+it('counts from the moment of the tap, not from the last render', async () => {
+  jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Start timer' })));
+
+  expect(screen.getByRole('timer')).toHaveTextContent(/7:00/);
 });
 
 it('reports a finished timer on another screen', async () => {

@@ -4,9 +4,7 @@ import {
   createCountdown,
   formatCountdown,
   getRemainingSeconds,
-  pauseCountdown,
   type Recipe,
-  startCountdown,
   type Step,
 } from '@punnet/domain/recipes';
 import type { ReactNode } from 'react';
@@ -44,11 +42,7 @@ export function StepTimer({ recipe, step, durationSeconds }: StepTimerProps): Re
   const { label, countdown } = timer;
   const isRunning = countdown.status === 'running';
   const remainingSeconds = getRemainingSeconds(countdown, now);
-
-  function toggleTimer(): void {
-    const updateCountdown = isRunning ? pauseCountdown : startCountdown;
-    store.saveTimer({ ...timer, countdown: updateCountdown(countdown, now) });
-  }
+  const toggleTimer = isRunning ? store.pauseTimer : store.startTimer;
 
   return (
     <Panel style={styles.panel}>
@@ -71,7 +65,7 @@ export function StepTimer({ recipe, step, durationSeconds }: StepTimerProps): Re
       {remainingSeconds > 0 && (
         <Touchable
           label={isRunning ? t('recipes.timer.pause') : t('recipes.timer.start')}
-          onPress={toggleTimer}
+          onPress={() => toggleTimer(timer)}
           style={styles.toggle}
         >
           <Icon name={isRunning ? 'pause' : 'play'} size={26} color="onBrand" />
