@@ -3,16 +3,14 @@ import { getDemoDrawId } from '@punnet/dev/demo/loadDraws';
 import { tillRoutes } from '@punnet/domain/till';
 
 import { expect, test } from '../support/fixtures';
+import { swipeHorizontally } from '../support/swipe';
 
 const WEEKLY_DRAW_ID = getDemoDrawId('weekly', '2027-01-04');
 const CONTEST_PATH = `draws/${getDemoDrawId('basket', '2027-01-04')}`;
 const PAST_CONTEST_PATH = `draws/${getDemoDrawId('basket', '2026-12-28')}`;
 
-async function swipeCard({ page }, distance) {
-  await page.mouse.move(195, 300);
-  await page.mouse.down();
-  await page.mouse.move(195 + distance, 300, { steps: 8 });
-  await page.mouse.up();
+function swipeCard({ page }, distance) {
+  return swipeHorizontally(page, { x: 195, y: 300 }, distance);
 }
 
 function listWeeklyEntries({ context }) {

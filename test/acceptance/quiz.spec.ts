@@ -33,6 +33,7 @@ test('the quiz continues when every response to a write is lost', async ({ phone
   await answerQuestion(phone, 1);
 
   await expect(phone.getText('2 right · 7 to pass')).toBeVisible();
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('a dropped connection costs only the open question', async ({ phone }) => {

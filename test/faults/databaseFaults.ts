@@ -3,6 +3,8 @@ import { replaceDatabaseName } from '@punnet/server/test/databases';
 import { sql } from 'kysely';
 import { afterAll } from 'vitest';
 
+const TERMINATION_TIMEOUT_MS = 5000;
+
 /** Each fault affects one database only, and none of the others on its PostgreSQL server. */
 export interface DatabaseFaults {
   terminateConnections: () => Promise<void>;
@@ -17,7 +19,7 @@ export async function setUpDatabaseFaults(databaseUrl: string): Promise<Database
 
   async function terminateConnections(): Promise<void> {
     await sql`
-      select pg_terminate_backend(pid) from pg_stat_activity
+      select pg_terminate_backend(pid, ${TERMINATION_TIMEOUT_MS}) from pg_stat_activity
       where datname = ${databaseName} and backend_type = 'client backend'
     `.execute(db);
   }

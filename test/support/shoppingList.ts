@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import type { Phone } from './phone';
+import { swipeHorizontally } from './swipe';
 
 const SWIPE_DISTANCE = 150;
 
@@ -21,11 +22,6 @@ export async function swipeListRow(phone: Phone, name: string): Promise<void> {
   if (!box) {
     throw new Error(`The list row "${name}" is not visible`);
   }
-  const { mouse } = phone.page;
-  const endX = box.x + 2 * box.width;
-  const y = box.y + box.height / 2;
-  await mouse.move(endX + SWIPE_DISTANCE, y);
-  await mouse.down();
-  await mouse.move(endX, y, { steps: 10 });
-  await mouse.up();
+  const start = { x: box.x + 2 * box.width + SWIPE_DISTANCE, y: box.y + box.height / 2 };
+  await swipeHorizontally(phone.page, start, -SWIPE_DISTANCE);
 }

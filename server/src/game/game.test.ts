@@ -59,7 +59,9 @@ describe('a play', () => {
     await setUpTestGame(server, { winOneIn: 4 });
     const members = await createMembers(100);
 
-    await Promise.all(members.flatMap(player => times(3, () => playGame(player))));
+    for (const player of members) {
+      await Promise.all(times(3, () => playGame(player)));
+    }
 
     // 300 plays: the mean is 75, and 40 is over five standard deviations.
     expect(Math.abs((await countRows('reward')) - 75)).toBeLessThan(40);

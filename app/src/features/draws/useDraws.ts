@@ -44,11 +44,21 @@ function isAwaitingResult({ draw, entry }: DrawWithEntry): boolean {
   return draw.status === 'closed' || (draw.status === 'drawn' && entry?.outcome === 'pending');
 }
 
-/** One page of draws, refetched each minute while a result is due. */
+/** Refetches the draws each minute while the result of one of `items` is due. */
+function useResultPolling(items: DrawWithEntry[]): void {
+  const now = useServerTime();
+  const invalidateDraws = useInvalidateDraws();
+  const shouldPoll = items.some(isAwaitingResult);
+  useEffect(() => {
+    if (shouldPoll) {
+      void invalidateDraws();
+    }
+  }, [shouldPoll, invalidateDraws, now]);
+}
+
 export function useDraws(cursor?: string): Loadable<DrawPage> {
   const member = useMember();
   const now = useServerTime();
-  const invalidateDraws = useInvalidateDraws();
   const drawsQuery = useApiQuery(drawRoutes.listDraws, { query: { cursor } });
   const entriesQuery = useApiQuery(drawRoutes.listDrawEntries, { query: { cursor } });
   const entries = member ? entriesQuery.data?.items : [];
@@ -58,13 +68,7 @@ export function useDraws(cursor?: string): Loadable<DrawPage> {
       draw: applyCurrentStatus(draw, now),
       entry: entries.find(entry => entry.drawId === draw.id) ?? null,
     }));
-
-  const shouldPoll = items?.some(isAwaitingResult);
-  useEffect(() => {
-    if (shouldPoll) {
-      void invalidateDraws();
-    }
-  }, [shouldPoll, invalidateDraws, now]);
+  useResultPolling(items ?? []);
 
   return {
     data: items && { items, nextCursor: drawsQuery.data?.nextCursor },
@@ -83,9 +87,12 @@ export function useDraw(drawId: string): Loadable<DrawWithEntry> {
   const listedItem = firstPage.data?.items.find(item => item.draw.id === drawId);
   const draw = drawQuery.data ?? listedItem?.draw;
   const entry = member ? (entryQuery.data ?? listedItem)?.entry : null;
+  const item =
+    draw && entry !== undefined ? { draw: applyCurrentStatus(draw, now), entry } : undefined;
+  useResultPolling(item ? [item] : []);
 
   return {
-    data: draw && entry !== undefined ? { draw: applyCurrentStatus(draw, now), entry } : undefined,
+    data: item,
     error: drawQuery.error ?? entryQuery.error,
     refetch: () => refetchQueries(member ? [drawQuery, entryQuery] : [drawQuery]),
   };

@@ -29,7 +29,11 @@ interface QuestionPageProps {
 
 export function QuestionPage({ quiz, attempt, question }: QuestionPageProps): ReactNode {
   const { t } = useTranslation();
-  const { mutate: sendAnswer, variables: answer, error } = useAnswerQuestion(quiz.id);
+  const {
+    mutate: sendAnswer,
+    variables: answer,
+    error,
+  } = useAnswerQuestion(quiz.id, isQuestionOpen(question));
   const isRefused = error !== null && !isRetryable(error);
   const pendingAnswer = isRefused ? undefined : answer;
 

@@ -61,8 +61,11 @@ export function useOpenQuestion(quizId: string): AttemptMutation<{ questionIndex
   return useAttemptMutation(body => api.call(quizRoutes.openQuizQuestion, { params, body }));
 }
 
-/** Resends the same answer, while mounted, until the server accepts or refuses it. */
-export function useAnswerQuestion(quizId: string): AttemptMutation<Answer> {
+/** Resends the same answer while its question is open, until the server accepts or refuses it. */
+export function useAnswerQuestion(
+  quizId: string,
+  isQuestionOpen: boolean,
+): AttemptMutation<Answer> {
   const { api } = useRuntime();
   const params = { id: quizId };
   const mutation = useAttemptMutation((body: Answer) =>
@@ -71,12 +74,12 @@ export function useAnswerQuestion(quizId: string): AttemptMutation<Answer> {
 
   const { error, variables: answer, mutate } = mutation;
   useEffect(() => {
-    if (!answer || !isRetryable(error)) {
+    if (!isQuestionOpen || !answer || !isRetryable(error)) {
       return;
     }
     const timer = setTimeout(() => mutate(answer), RETRY_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [error, answer, mutate]);
+  }, [isQuestionOpen, error, answer, mutate]);
 
   return mutation;
 }
