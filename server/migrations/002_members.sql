@@ -84,6 +84,8 @@ create table reward (
   source reward_source not null,
   is_automatic boolean not null,
   contents text[] not null default '{}',
+  -- The store that holds a prize. Null for a reward that any store gives.
+  store_name text,
   image_key text,
   -- The last day of validity, in the chain's time zone.
   expires_on date not null,

@@ -112,3 +112,15 @@ test('a member who did not win enters the next contest with the same basket', as
 
   await expect(phone.getText('Your basket is in the draw')).toBeVisible();
 });
+
+test('an earlier basket does not replace a started one unasked', async ({ phone }) => {
+  await phone.launch(`${CONTEST_PATH}/basket`);
+  await phone.tap('Add');
+  await expect(phone.getText('1 of 8 picked')).toBeVisible();
+  await phone.openLink(PAST_CONTEST_PATH);
+
+  await phone.tap('Enter again with this basket');
+  await phone.tap('Keep my picks');
+
+  await expect(phone.getText('1 of 8 picked')).toBeVisible();
+});

@@ -63,6 +63,7 @@ const entryOutcomeSchema = z.enum([
   'offered',
   'claimed',
   'collected',
+  'expired',
   'lapsed',
   'forfeited',
 ]);

@@ -25,6 +25,8 @@ export const rewardSchema = z.object({
   isAutomatic: z.boolean(),
   /** What the till hands over, one line an item, such as the products of a prize basket. */
   contents: z.array(z.string()),
+  /** The store that holds a prize. Null for a reward that any store gives. */
+  storeName: z.string().nullable(),
   image: imageSchema.nullable(),
   usedAt: timestampSchema.nullable(),
 });

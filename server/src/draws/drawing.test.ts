@@ -1,5 +1,6 @@
 import { DAY_MS } from '@punnet/domain/calendar';
 import { drawRoutes } from '@punnet/domain/draws';
+import { rewardRoutes } from '@punnet/domain/rewards';
 import { sql } from 'kysely';
 import { countBy, times } from 'lodash';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
@@ -199,6 +200,37 @@ describe('a prize', () => {
     await blockCard(entrants[0]);
 
     expect(await fetchOutcomes(entrants)).toEqual(['forfeited', 'offered', 'offered']);
+  });
+
+  it('is reported as lapsed to a winner who was blocked before the draw', async () => {
+    const [winner] = await createTestEntrants(server, params.id, 1);
+    await blockCard(winner);
+
+    await advanceDays(7);
+    await server.waitForJobs();
+
+    expect(await fetchOutcomes([winner])).toEqual(['forfeited']);
+    expect(server.inbox.listMessages()).toMatchObject([
+      { subject: expect.stringContaining('Your prize has lapsed') },
+    ]);
+  });
+
+  it('names the chosen store on its reward', async () => {
+    const [winner] = await drawEntrants(1);
+
+    await postClaim(winner);
+
+    const { body } = await winner.call(rewardRoutes.listRewards);
+    expect(body.items).toMatchObject([{ storeName: store.name }]);
+  });
+
+  it('expires when it is not collected in 30 days', async () => {
+    const [winner] = await drawEntrants(1);
+    await postClaim(winner);
+
+    await advanceDays(31);
+
+    expect(await fetchOutcomes([winner])).toEqual(['expired']);
   });
 
   it('is withdrawn and passes on when its winner is blocked before collecting', async () => {

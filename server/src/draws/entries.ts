@@ -1,32 +1,47 @@
 import type { CandidateStatus, DrawEntry, EntryOutcome } from '@punnet/domain/draws';
 import { sql } from 'kysely';
 
-import type { Database } from '../platform/database/connection';
+import { getChainDate } from '../chain/chainDate';
+import type { ServerContext } from '../platform/context';
 import { createNotFoundError } from '../platform/http/httpError';
 import { expandBaskets } from './baskets';
+
+type EntryContext = Pick<ServerContext, 'db' | 'clock' | 'settings'>;
 
 interface OutcomeColumns {
   drawnAt: Date | null;
   status: CandidateStatus | null;
   usedAt: Date | null;
+  expiresOn: string | null;
 }
 
-function getOutcome({ drawnAt, status, usedAt }: OutcomeColumns): EntryOutcome {
+function getOutcome(
+  { drawnAt, status, usedAt, expiresOn }: OutcomeColumns,
+  today: string,
+): EntryOutcome {
   if (drawnAt === null) {
     return 'pending';
   }
-  if (status === null || status === 'reserve' || status === 'skipped') {
+  if (status === null || status === 'reserve') {
     return 'lost';
   }
-  return usedAt ? 'collected' : status;
+  if (status === 'skipped') {
+    return 'forfeited';
+  }
+  if (usedAt) {
+    return 'collected';
+  }
+  return expiresOn !== null && expiresOn < today ? 'expired' : status;
 }
 
 /** A member's entries in `drawIds`, or in every draw, newest first. */
 export async function listEntries(
-  db: Database,
+  context: EntryContext,
   memberId: string,
   drawIds?: string[],
 ): Promise<DrawEntry[]> {
+  const { db } = context;
+  const today = getChainDate(context);
   const rows = await db
     .selectFrom('drawEntry as entry')
     .innerJoin('draw', 'draw.id', 'entry.drawId')
@@ -50,6 +65,7 @@ export async function listEntries(
       'candidate.rewardId',
       'store.name as storeName',
       'reward.usedAt',
+      'reward.expiresOn',
     ])
     .where('entry.memberId', '=', memberId)
     .$if(drawIds !== undefined, query =>
@@ -58,17 +74,21 @@ export async function listEntries(
     .orderBy('entry.createdAt', 'desc')
     .execute();
 
-  return (await expandBaskets(db, rows)).map(({ drawnAt, status, usedAt, ...row }) => ({
+  return (await expandBaskets(db, rows)).map(({ drawnAt, status, usedAt, expiresOn, ...row }) => ({
     ...row,
     createdAt: row.createdAt.toISOString(),
     claimBy: row.claimBy?.toISOString() ?? null,
     won: drawnAt && (status === 'offered' || status === 'claimed'),
-    outcome: getOutcome({ drawnAt, status, usedAt }),
+    outcome: getOutcome({ drawnAt, status, usedAt, expiresOn }, today),
   }));
 }
 
-export async function getEntry(db: Database, memberId: string, drawId: string): Promise<DrawEntry> {
-  const [entry] = await listEntries(db, memberId, [drawId]);
+export async function getEntry(
+  context: EntryContext,
+  memberId: string,
+  drawId: string,
+): Promise<DrawEntry> {
+  const [entry] = await listEntries(context, memberId, [drawId]);
   if (!entry) {
     throw createNotFoundError('entry');
   }

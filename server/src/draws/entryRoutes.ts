@@ -29,11 +29,11 @@ export function registerEntryRoutes(router: Router, context: ServerContext): voi
   router.handle(drawRoutes.listDrawEntries, async ({ caller: { memberId }, query }) => {
     const { drawIds, nextCursor } = await getDrawPage(db, query.cursor, clock.now());
     const wonDrawIds = query.cursor ? [] : await listDrawIdsWithOffers(db, memberId);
-    return { items: await listEntries(db, memberId, [...drawIds, ...wonDrawIds]), nextCursor };
+    return { items: await listEntries(context, memberId, [...drawIds, ...wonDrawIds]), nextCursor };
   });
 
   router.handle(drawRoutes.getDrawEntry, async ({ caller, params }) => {
-    const [entry = null] = await listEntries(db, caller.memberId, [params.id]);
+    const [entry = null] = await listEntries(context, caller.memberId, [params.id]);
     return { entry };
   });
 
@@ -45,13 +45,13 @@ export function registerEntryRoutes(router: Router, context: ServerContext): voi
       .transaction()
       .execute(transaction => enterDraw(transaction, entry, clock.now()));
     if (result === 'notOpen') {
-      const [existingEntry] = await listEntries(db, memberId, [drawId]);
+      const [existingEntry] = await listEntries(context, memberId, [drawId]);
       throw existingEntry ? createAlreadyEnteredError() : await createNotOpenError(context, drawId);
     }
     if (result === 'alreadyEntered') {
       throw createAlreadyEnteredError();
     }
-    return getEntry(db, memberId, drawId);
+    return getEntry(context, memberId, drawId);
   });
 
   router.handle(drawRoutes.saveBasket, async ({ caller, params: { id: drawId }, body }) => {
@@ -63,12 +63,12 @@ export function registerEntryRoutes(router: Router, context: ServerContext): voi
     if (result === 'notOpen') {
       throw await createNotOpenError(context, drawId);
     }
-    return getEntry(db, caller.memberId, drawId);
+    return getEntry(context, caller.memberId, drawId);
   });
 
   router.handle(drawRoutes.claimPrize, async ({ caller, params: { id: drawId }, body }) => {
     assertCardActive(caller);
     await claimPrize(context, { ...body, drawId, memberId: caller.memberId });
-    return getEntry(db, caller.memberId, drawId);
+    return getEntry(context, caller.memberId, drawId);
   });
 }

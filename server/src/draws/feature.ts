@@ -32,7 +32,7 @@ export const drawsFeature: Feature = {
     { name: 'reallocate-unclaimed-prizes', run: reallocateUnclaimedPrizes },
     { name: 'reallocate-uncollectable-prizes', run: reallocateUncollectablePrizes },
   ],
-  async exportMemberData({ db }, memberId) {
-    return { drawEntries: await listEntries(db, memberId) };
+  async exportMemberData(context, memberId) {
+    return { drawEntries: await listEntries(context, memberId) };
   },
 };

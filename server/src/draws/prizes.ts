@@ -29,10 +29,8 @@ export async function allocatePrizes(
       .set(status === 'offered' ? { status, claimBy } : { status })
       .where('id', '=', id)
       .execute();
-    if (status !== 'skipped') {
-      const mailJob = status === 'offered' ? prizeOfferedMailJob : prizeLapsedMailJob;
-      await jobs.enqueue(transaction, mailJob, [id]);
-    }
+    const mailJob = status === 'offered' ? prizeOfferedMailJob : prizeLapsedMailJob;
+    await jobs.enqueue(transaction, mailJob, [id]);
   }
 }
 
@@ -80,7 +78,7 @@ export async function claimPrize(
 
   await context.db.transaction().execute(async transaction => {
     const draw = await lockDraw(transaction, drawId);
-    const entry = await getEntry(transaction, memberId, drawId);
+    const entry = await getEntry({ ...context, db: transaction }, memberId, drawId);
     const now = context.clock.now();
     if (entry.rewardId !== null) {
       return;
@@ -99,6 +97,7 @@ export async function claimPrize(
       source: 'draw',
       isAutomatic: false,
       contents: entry.basket.map(item => `${item.name}, ${item.portionLabel}`),
+      storeName: store.name,
       imageKey: draw.imageKey,
       expiresOn: addDays(getChainDate(context), COLLECTION_PERIOD_DAYS),
       createdAt: now,

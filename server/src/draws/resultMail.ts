@@ -18,7 +18,7 @@ export const resultMailJob: Job = {
     if (!entry?.memberId) {
       return;
     }
-    const { outcome, ticketCode } = await getEntry(context.db, entry.memberId, entry.drawId);
+    const { outcome, ticketCode } = await getEntry(context, entry.memberId, entry.drawId);
     if (outcome !== 'lost') {
       return;
     }

@@ -1,4 +1,5 @@
 import { type DrawEntry, drawRoutes } from '@punnet/domain/draws';
+import { rewardRoutes } from '@punnet/domain/rewards';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useToast } from '../../components/Toast';
@@ -18,8 +19,12 @@ function useEntryMutation<Input>(
   const invalidateDraws = useInvalidateDraws();
   return useMutation({
     mutationFn,
-    onSuccess: entry =>
-      apiCache.setData(drawRoutes.getDrawEntry, { params: { id: drawId } }, { entry }),
+    onSuccess(entry) {
+      apiCache.setData(drawRoutes.getDrawEntry, { params: { id: drawId } }, { entry });
+      if (entry?.rewardId) {
+        void apiCache.invalidate(rewardRoutes.listRewards);
+      }
+    },
     onError: error => toast.showError(error),
     onSettled: () => void invalidateDraws(),
   });

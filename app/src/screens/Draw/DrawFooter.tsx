@@ -4,19 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
-import { createBasketDraftStore } from '../../features/draws/basketDraft';
 import { type DrawWithEntry, useFeaturedDraw } from '../../features/draws/useDraws';
-import { useServices } from '../../services/runtime';
 import { useMember } from '../../services/useMember';
 import { EntryButtons } from './EntryButtons';
+import { ReuseBasketButton } from './ReuseBasketButton';
 
 /** Leads from a draw that cannot be entered to the open one of the same kind. */
 function OpenDrawFooter({ draw, entry }: DrawWithEntry): ReactNode {
   const { t } = useTranslation();
-  const { storage } = useServices();
   const navigation = useNavigation();
-  const toast = useToast();
   const member = useMember();
   const openItem = useFeaturedDraw(draw.kind).data;
   if (openItem?.draw.status !== 'open') {
@@ -25,20 +21,10 @@ function OpenDrawFooter({ draw, entry }: DrawWithEntry): ReactNode {
   const drawId = openItem.draw.id;
   const pickedIds = entry?.basket.map(item => item.id) ?? [];
 
-  // The picker shows the basket at today's values and under the new contest's limits.
-  async function reuseBasket(memberId: string): Promise<void> {
-    await createBasketDraftStore(storage, memberId, drawId).set({ pickedIds, skippedIds: [] });
-    navigation.navigate('BasketPicker', { drawId });
-  }
-
   return (
     <Footer>
       {member && pickedIds.length > 0 && !openItem.entry ? (
-        <Button
-          variant="brand"
-          label={t('draws.reuseBasket')}
-          onPress={() => void reuseBasket(member.id).catch(toast.showError)}
-        />
+        <ReuseBasketButton memberId={member.id} drawId={drawId} pickedIds={pickedIds} />
       ) : (
         <Button
           label={t('draws.showOpenDraw')}

@@ -44,7 +44,11 @@ export function RewardDetail({ reward }: { reward: Reward }): ReactNode {
       {isAvailable && (
         <Fact
           icon="scan-outline"
-          label={t('rewards.howToUse')}
+          label={
+            reward.storeName
+              ? t('rewards.howToCollect', { store: reward.storeName })
+              : t('rewards.howToUse')
+          }
           value={reward.isAutomatic ? t('rewards.automatic') : t('rewards.onRequest')}
         />
       )}

@@ -25,6 +25,7 @@ export const draws = {
     offered: 'You won',
     claimed: 'Ready to collect',
     collected: 'Collected',
+    expired: 'Not collected',
     lapsed: 'Not claimed',
     forfeited: 'Passed on',
   },
@@ -56,6 +57,8 @@ export const draws = {
     claimedMessage: 'Show your card at the till and we’ll hand it over.',
     collectedTitle: 'Enjoy your prize',
     collectedMessage: 'You’ve collected it. Thank you for taking part.',
+    expiredTitle: 'This prize has expired',
+    expiredMessage: 'We’re sorry. The time to collect it has ended.',
     lapsedTitle: 'This prize has lapsed',
     lapsedMessage:
       'We’re sorry. Your ticket was drawn, but the time to claim ended on {{deadline}}.',
@@ -100,6 +103,12 @@ export const draws = {
     '“Enter” uses the house basket. Ages {{age}}+. By entering, you accept the rules.',
   offlineMessage: 'You’re offline. Entering needs a connection.',
   reuseBasket: 'Enter again with this basket',
+  replaceDraft: {
+    title: 'Replace the basket you started?',
+    message: 'You’ve already picked some products for the open contest.',
+    replace: 'Replace it',
+    keep: 'Keep my picks',
+  },
   showOpenDraw: 'See the open draw',
   showReward: 'See it in Rewards',
   picker: {

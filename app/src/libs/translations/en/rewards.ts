@@ -34,6 +34,7 @@ export const rewards = {
   expiredOn: 'Expired {{date}}',
   usedOn: 'Used {{date}}',
   howToUse: 'Show your QR code in any store',
+  howToCollect: 'Show your QR code at {{store}}',
   value: 'Worth',
   lastDay: 'Last day',
   contents: 'What you get',
