@@ -16,10 +16,13 @@ test('a whole sale runs from the scan to a spent voucher and a refund', async ({
   await till.getByRole('button', { name: 'Pay €8.35' }).click();
   await expect(app.getByRole('button', { name: 'New receipt, €8.35' })).toBeVisible();
 
-  await till.getByRole('button', { name: 'Refund this sale' }).click();
-  await expect(app.getByRole('button', { name: 'New receipt, −€8.35' })).toBeVisible();
-
   await app.getByRole('button', { name: /^Rewards/ }).click();
   await app.getByRole('tab', { name: 'Used' }).click();
   await expect(app.getByRole('button', { name: '€5 voucher, Used 6 January 2027' })).toBeVisible();
+  await app.getByRole('button', { name: 'Back' }).click();
+
+  await till.getByRole('button', { name: 'Refund this sale' }).click();
+  await expect(app.getByRole('button', { name: 'New receipt, −€8.35' })).toBeVisible();
+  await app.getByRole('button', { name: /^Rewards/ }).click();
+  await expect(app.getByRole('button', { name: /^€5 voucher.*Expires/ })).toBeVisible();
 });

@@ -39,7 +39,7 @@ describe('listEdibleProducts', () => {
 
 describe('subtractRefunds', () => {
   function createLine(receiptId, amountCents, productId = 'leeks') {
-    return { receiptId, productId, amountCents };
+    return { receiptId, productId, qty: 1, amountCents };
   }
 
   it('removes a line that the same receipt voids', () => {
@@ -50,6 +50,16 @@ describe('subtractRefunds', () => {
     const lines = [createLine('A', 100), createLine('B', 100), createLine('C', -130)];
 
     expect(subtractRefunds(lines)).toEqual([createLine('A', 70)]);
+  });
+
+  it('removes a purchase whose whole quantity is returned at a discounted price', () => {
+    expect(subtractRefunds([createLine('A', 1000), createLine('B', -800)])).toEqual([]);
+  });
+
+  it('keeps a purchase that its own receipt marks down', () => {
+    const lines = [createLine('A', 1000), createLine('A', -200)];
+
+    expect(subtractRefunds(lines)).toEqual([createLine('A', 800)]);
   });
 
   it('ignores a refund that is earlier or of another product', () => {

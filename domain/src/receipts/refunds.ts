@@ -1,18 +1,23 @@
 interface ProductLine {
   receiptId: string;
   productId: string;
+  qty: number;
   amountCents: number;
 }
 
-/** Takes `refundCents` off the end of `purchases`, and removes those that it repays in full. */
-function applyRefund(purchases: ProductLine[], refundCents: number): void {
-  let remainingCents = refundCents;
+/** Takes `refund` off the end of `purchases`, and removes those that it repays or returns whole. */
+function applyRefund(purchases: ProductLine[], refund: ProductLine): void {
+  let remainingCents = -refund.amountCents;
+  let remainingQty = refund.qty;
   for (const purchase of [...purchases].reverse()) {
-    if (purchase.amountCents > remainingCents) {
+    // After a separate discount line, a return repays less than the item's own line.
+    const isReturned = purchase.receiptId !== refund.receiptId && purchase.qty <= remainingQty;
+    if (purchase.amountCents > remainingCents && !isReturned) {
       purchase.amountCents -= remainingCents;
       return;
     }
-    remainingCents -= purchase.amountCents;
+    remainingCents = Math.max(0, remainingCents - purchase.amountCents);
+    remainingQty -= purchase.qty;
     purchases.pop();
   }
 }
@@ -31,8 +36,9 @@ export function subtractRefunds<Line extends ProductLine>(lines: readonly Line[]
 
     const sameReceiptPurchase = purchases.find(({ receiptId }) => receiptId === line.receiptId);
     if (line.amountCents < 0) {
-      applyRefund(purchases, -line.amountCents);
+      applyRefund(purchases, line);
     } else if (sameReceiptPurchase) {
+      sameReceiptPurchase.qty += line.qty;
       sameReceiptPurchase.amountCents += line.amountCents;
     } else {
       purchases.push(line);

@@ -1,3 +1,4 @@
+import { getLocalDate } from '@punnet/domain/calendar';
 import type { PointsEntry } from '@punnet/domain/points';
 import sumBy from 'lodash/sumBy.js';
 
@@ -49,7 +50,12 @@ export async function settleBalance(
 
   const entries: NewEntry[] = [];
   if (points < 0) {
-    const vouchers = await withdrawPointsVouchers(transaction, { memberId, debtPoints: -points });
+    const debt = { memberId, debtPoints: -points };
+    const vouchers = await withdrawPointsVouchers(
+      transaction,
+      debt,
+      getLocalDate(now, chain.timeZone),
+    );
     for (const { title, pointsCost } of vouchers) {
       entries.push({ kind: 'withdrawal', points: pointsCost, note: title });
     }

@@ -118,6 +118,25 @@ it('leaves no debt when the voucher expired unspent before the refund', async ()
   expect((await getHistory()).points).toBe(0);
 });
 
+it('does not revive the points of an expired voucher on a small refund', async () => {
+  await postAmount(50_000);
+  server.clock.advance(100 * DAY_MS);
+
+  await postAmount(-100);
+
+  expect((await getHistory()).points).toBe(0);
+});
+
+it('covers refunds in pieces with an expired voucher, up to its cost', async () => {
+  await postAmount(50_000);
+  server.clock.advance(100 * DAY_MS);
+
+  await postAmount(-100);
+  await postAmount(-50_000);
+
+  expect((await getHistory()).points).toBe(-1);
+});
+
 it.each([
   { pointsCost: 250, remainingCount: 0, points: -100 },
   { pointsCost: 600, remainingCount: 1, points: 0 },

@@ -18,6 +18,7 @@ type ReceiptIdsQuery = SelectQueryBuilder<DB, 'receipt', { id: string }>;
 export interface Purchase {
   receiptId: string;
   productId: string;
+  qty: number;
   amountCents: number;
   purchasedAt: Date;
   timeZone: string;
@@ -45,7 +46,13 @@ export async function listPurchases(
     .selectFrom('receipt')
     .innerJoin('store', 'store.id', 'receipt.storeId')
     .innerJoin('receiptLine as line', 'line.receiptId', 'receipt.id')
-    .select(['line.receiptId', 'line.amountCents', 'receipt.purchasedAt', 'store.timeZone'])
+    .select([
+      'line.receiptId',
+      'line.qty',
+      'line.amountCents',
+      'receipt.purchasedAt',
+      'store.timeZone',
+    ])
     .select(LINE_PRODUCT_ID.as('productId'))
     .where('receipt.id', 'in', receiptIds)
     .where('line.qty', '>', 0)

@@ -42,14 +42,19 @@ export function grantPointsVouchers(
     .execute();
 }
 
-/** Deletes unspent points vouchers, newest first, expired ones included, to cover `debtPoints`. */
+/**
+ * Takes back unspent points vouchers, newest first, to cover `debtPoints`. Each result holds the
+ * points that it gives back. An expired voucher gives no more than the debt, so that a small refund
+ * cannot revive its points.
+ */
 export async function withdrawPointsVouchers(
   transaction: Database,
   { memberId, debtPoints }: { memberId: string; debtPoints: number },
+  today: string,
 ): Promise<PointsVoucher[]> {
   const unspentVouchers = await transaction
     .selectFrom('reward')
-    .select(['id', 'title', 'pointsCost'])
+    .select(['id', 'title', 'pointsCost', 'expiresOn'])
     .where('memberId', '=', memberId)
     .where('pointsCost', 'is not', null)
     .where('usedAt', 'is', null)
@@ -58,19 +63,30 @@ export async function withdrawPointsVouchers(
     .$narrowType<{ pointsCost: NotNull }>()
     .execute();
 
-  const vouchers = [];
-  let coveredPoints = 0;
-  for (const voucher of unspentVouchers) {
-    if (coveredPoints < debtPoints) {
-      vouchers.push(voucher);
-      coveredPoints += voucher.pointsCost;
+  const withdrawals: PointsVoucher[] = [];
+  const deletedIds: string[] = [];
+  let remainingPoints = debtPoints;
+  for (const { id, title, pointsCost, expiresOn } of unspentVouchers) {
+    if (remainingPoints <= 0) {
+      break;
     }
+    if (expiresOn < today && pointsCost > remainingPoints) {
+      withdrawals.push({ title, pointsCost: remainingPoints });
+      await transaction
+        .updateTable('reward')
+        .set({ pointsCost: pointsCost - remainingPoints })
+        .where('id', '=', id)
+        .execute();
+    } else {
+      withdrawals.push({ title, pointsCost });
+      deletedIds.push(id);
+    }
+    remainingPoints -= pointsCost;
   }
 
-  const voucherIds = vouchers.map(voucher => voucher.id);
   await transaction
     .deleteFrom('reward')
-    .where(sql<boolean>`id = any(${voucherIds})`)
+    .where(sql<boolean>`id = any(${deletedIds})`)
     .execute();
-  return vouchers;
+  return withdrawals;
 }

@@ -19,6 +19,7 @@ export interface Sale {
 }
 
 export interface PaidSale {
+  reference: string;
   cardNumber: string;
   lines: TillLine[];
   totalCents: number;
@@ -69,10 +70,12 @@ export async function paySale(till: HttpClient, sale: Sale): Promise<PaidSale> {
   }
 }
 
-export function refundSale(till: HttpClient, { cardNumber, lines }: PaidSale): Promise<PaidSale> {
+/** Repays the money, and gives back the rewards that the sale spent. */
+export async function refundSale(till: HttpClient, sale: PaidSale): Promise<PaidSale> {
+  await till.call(tillRoutes.cancelSale, { params: { reference: sale.reference } });
   return postReceipt(till, {
     reference: generateReference(),
-    cardNumber,
-    lines: lines.map(line => ({ ...line, amountCents: -line.amountCents })),
+    cardNumber: sale.cardNumber,
+    lines: sale.lines.map(line => ({ ...line, amountCents: -line.amountCents })),
   });
 }
