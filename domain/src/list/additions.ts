@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst.js';
 
 import { addQuantities, splitLeadingQuantity } from '../quantities';
-import { getNameKey } from './nameKey';
+import { getLastWordKey, getNameKey } from './nameKey';
 import {
   type ListChange,
   type ListItem,
@@ -19,13 +19,15 @@ export function parseTypedItem(input: string): ListItemDraft {
 }
 
 function isSameIngredient(item: ListChange, draft: ListItemDraft): boolean {
-  const hasSameName = getNameKey(item.text) === getNameKey(draft.text);
   if (!item.productId || !draft.productId) {
-    return hasSameName;
+    return getNameKey(item.text) === getNameKey(draft.text);
   }
-  // A recipe that lists one product under two names, such as zest and juice, means two lines.
-  const isFromSameRecipe = item.recipeId !== null && item.recipeId === draft.recipeId;
-  return item.productId === draft.productId && (hasSameName || !isFromSameRecipe);
+  if (item.productId !== draft.productId) {
+    return false;
+  }
+  // Recipes can use one product as different things, such as zest and juice, which are two lines.
+  const areBothFromRecipes = Boolean(item.recipeId && draft.recipeId);
+  return !areBothFromRecipes || getLastWordKey(item.text) === getLastWordKey(draft.text);
 }
 
 function createItem(draft: ListItemDraft, id: string): ListChange {

@@ -59,6 +59,25 @@ describe('adding', () => {
     expect(planAdditions([], drafts, randomUUID).changes).toMatchObject(drafts);
   });
 
+  it.each([
+    ['Egg yolks', 'Eggs', 2],
+    ['Large eggs', 'Eggs', 1],
+  ])("makes of two recipes' %s and %s %i lines", (firstText, secondText, expectedLineCount) => {
+    const drafts = [firstText, secondText].map(text => ({
+      text,
+      productId,
+      recipeId: randomUUID(),
+    }));
+
+    expect(planAdditions([], drafts, randomUUID).changes).toHaveLength(expectedLineCount);
+  });
+
+  it('keeps pâté apart from pâtes', () => {
+    const drafts = [{ text: 'Pâtes' }, { text: 'Pâté' }];
+
+    expect(planAdditions([], drafts, randomUUID).changes).toMatchObject(drafts);
+  });
+
   it('unticks a ticked item and replaces its amount', () => {
     const eggs = createItem('Eggs', { qty: '6', checked: true });
 

@@ -10,7 +10,18 @@ function stemWord(word: string): string {
     .replace(/y$/, 'i');
 }
 
+/** Without its accents, pâté would be the singular of pâtes, which is pasta. */
+function disambiguateName(name: string): string {
+  return name.replace(/pâté/gi, 'patee');
+}
+
 /** Equal for names that differ only in case, accents, punctuation or a plural ending. */
 export const getNameKey = memoize((name: string): string =>
-  normalizeSearchText(name).split(' ').map(stemWord).join(' '),
+  normalizeSearchText(disambiguateName(name)).split(' ').map(stemWord).join(' '),
 );
+
+/** The key of the last word, which in English names the thing: `egg` for "Free-range eggs". */
+export function getLastWordKey(name: string): string {
+  const nameKey = getNameKey(name);
+  return nameKey.slice(nameKey.lastIndexOf(' ') + 1);
+}

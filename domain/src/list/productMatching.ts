@@ -1,7 +1,7 @@
 import partition from 'lodash/partition.js';
 
 import type { Department, ProductSummary } from '../products';
-import { getNameKey } from './nameKey';
+import { getLastWordKey, getNameKey } from './nameKey';
 import type { ListItem } from './schemas';
 
 const MIN_QUERY_LENGTH = 2;
@@ -39,12 +39,8 @@ export function suggestProducts<Product extends NamedProduct>(
   return [...prefixMatches, ...otherMatches].slice(0, MAX_SUGGESTIONS);
 }
 
-function getFirstWord(name: string): string {
+function getFirstWordKey(name: string): string {
   return getNameKey(name).replace(/ .*/, '');
-}
-
-function getLastWord(name: string): string {
-  return getNameKey(name).replace(/.* /, '');
 }
 
 /** Free text takes the department of a similar product: "eggs" that of "Free-range eggs". */
@@ -55,12 +51,12 @@ export function createProductMatcher(
     new Map(products.map(product => [getKey(product.name), product]));
   const productsById = new Map(products.map(product => [product.id, product]));
   const productsByName = indexByName(getNameKey);
-  const productsByLastWord = indexByName(getLastWord);
-  const productsByFirstWord = indexByName(getFirstWord);
+  const productsByLastWord = indexByName(getLastWordKey);
+  const productsByFirstWord = indexByName(getFirstWordKey);
 
   return ({ text, productId }) => {
     const product = productId ? productsById.get(productId) : productsByName.get(getNameKey(text));
-    const noun = getLastWord(text);
+    const noun = getLastWordKey(text);
     const similarProduct = product ?? productsByLastWord.get(noun) ?? productsByFirstWord.get(noun);
     return { productId: product?.id ?? productId, department: similarProduct?.department ?? null };
   };

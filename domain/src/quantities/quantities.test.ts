@@ -36,6 +36,7 @@ it.each([
   ['1.5 Litres of milk', 'milk', '1.5 L'],
   ['2 red onions', 'red onions', '2'],
   ['3x lemons', 'lemons', '3'],
+  ['2 x 400g tomatoes', '400g tomatoes', '2'],
   ['00 flour', '00 flour', null],
   ['70% chocolate', '70% chocolate', null],
   ['Salt', 'Salt', null],

@@ -9,7 +9,8 @@ const LEADING_MEASURE_PATTERN = new RegExp(
   String.raw`^(${NUMBER})\s*([a-z]+)\s+(?:of\s+)?(.+)$`,
   'i',
 );
-const LEADING_COUNT_PATTERN = /^([1-9]\d?)\s*[x×]?\s+([a-zà-ÿœ].*)$/i;
+const LEADING_MULTIPLIER_PATTERN = /^([1-9]\d?)\s*[x×]\s+(.+)$/i;
+const LEADING_COUNT_PATTERN = /^([1-9]\d?)\s+([a-zà-ÿœ].*)$/i;
 
 function parseNumber(text: string): number {
   return Number(text.replace(',', '.'));
@@ -49,6 +50,7 @@ export function splitLeadingQuantity(input: string): { text: string; qty: string
   if (number && unit && measuredText && findUnit(unit)) {
     return { text: measuredText, qty: formatAmount({ qty: parseNumber(number), unit }) };
   }
-  const [, count, countedText] = LEADING_COUNT_PATTERN.exec(input) ?? [];
+  const [, count, countedText] =
+    LEADING_MULTIPLIER_PATTERN.exec(input) ?? LEADING_COUNT_PATTERN.exec(input) ?? [];
   return count && countedText ? { text: countedText, qty: count } : { text: input, qty: null };
 }
