@@ -18,6 +18,11 @@ export function isRefusal(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.refusal?.code === code;
 }
 
+/** Whether a request failed without a refusal. It may still have taken effect. */
+export function isRetryable(error: unknown): boolean {
+  return error instanceof ApiError && error.kind !== 'refused';
+}
+
 /** What to tell the shopper: the server's own message for a refusal. */
 export function getErrorMessage(error: unknown, t: TFunction): string {
   if (!(error instanceof ApiError)) {

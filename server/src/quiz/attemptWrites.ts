@@ -36,12 +36,16 @@ function assertCanStart({ drawOpensAt, drawClosesAt }: QuizRecord, now: Date): v
   }
 }
 
-/** Returns whether the person has an attempt. One from their deleted account moves to `memberId`. */
+/**
+ * Returns whether the person has an attempt. One from their deleted account moves to `memberId`,
+ * with the draw entry that it earned.
+ */
 async function adoptExistingAttempt(
   transaction: Database,
   { quizId, memberId, participantId }: NewAttempt,
+  now: Date,
 ): Promise<boolean> {
-  const { numUpdatedRows } = await transaction
+  const attempt = await transaction
     .updateTable('quizAttempt')
     .set(eb => ({
       memberId,
@@ -50,8 +54,16 @@ async function adoptExistingAttempt(
     }))
     .where('quizId', '=', quizId)
     .where('participantId', '=', participantId)
+    .returning('score')
     .executeTakeFirst();
-  return numUpdatedRows > 0;
+  if (!attempt) {
+    return false;
+  }
+  const { drawId, passScore } = await getQuizRecord(transaction, quizId);
+  if (attempt.score >= passScore) {
+    await enterDraw(transaction, { drawId, memberId, participantId, source: 'quiz' }, now);
+  }
+  return true;
 }
 
 export function startAttempt(
@@ -59,7 +71,7 @@ export function startAttempt(
   attempt: NewAttempt,
 ): Promise<'started' | 'alreadyStarted'> {
   return db.transaction().execute(async transaction => {
-    if (await adoptExistingAttempt(transaction, attempt)) {
+    if (await adoptExistingAttempt(transaction, attempt, clock.now())) {
       return 'alreadyStarted';
     }
     // The shared lock makes an editor's update wait, so that its trigger sees this attempt.

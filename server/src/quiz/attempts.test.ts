@@ -68,6 +68,17 @@ describe('starting', () => {
     });
   });
 
+  it('moves the entry of a passed attempt to the account of a person who rejoins', async () => {
+    await answerCorrectly(10);
+    await player.call(privacyRoutes.deleteAccount);
+    const rejoinedPlayer = await createTestPlayer(server, quiz, player.email);
+
+    await rejoinedPlayer.startAttempt();
+
+    const { body } = await rejoinedPlayer.call(drawRoutes.listDrawEntries);
+    expect(body.items).toMatchObject([{ source: 'quiz' }]);
+  });
+
   it.each([
     ['2027-01-03T18:59:59Z', 'quiz_not_open'],
     ['2027-01-10T18:55:00Z', 'quiz_closed'],

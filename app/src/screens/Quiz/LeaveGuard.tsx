@@ -18,7 +18,7 @@ export function LeaveGuard({ attempt }: { attempt: QuizAttempt }): ReactNode {
       title={t('quiz.leave.title')}
       leaveLabel={t('quiz.leave.confirm')}
       stayLabel={t('quiz.leave.stay')}
-      // Not awaited: if the request is lost, the server's idle timeout finishes the attempt.
+      // Not awaited: if the app closes first, the server's idle timeout finishes the attempt.
       onLeave={() => finishAttempt()}
     >
       <Text color="muted">{t('quiz.leave.message')}</Text>

@@ -118,6 +118,43 @@ it('keeps the attempt when the member cancels leaving', async () => {
   expect(handleFinish).not.toHaveBeenCalled();
 });
 
+it('shows the first question after Start', async () => {
+  phone.api.handle(quizRoutes.startQuizAttempt, () => {
+    startAttempt();
+    return attempt;
+  });
+  await renderApp(phone);
+  await pressButton('Cheese quiz, 10 questions');
+
+  await pressButton('Start the quiz');
+
+  expect(await screen.findByText('Whose milk?')).toBeOnTheScreen();
+});
+
+it('ends an attempt that was left offline once the phone reconnects', async () => {
+  await resumeQuiz();
+  act(() => phone.device.setState({ network: 'offline' }));
+  await pressButton('Close');
+  await pressButton('Leave the quiz');
+
+  act(() => phone.device.setState({ network: 'online' }));
+  await advanceTimers(6 * SECOND_MS);
+
+  expect(handleFinish).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the attempt on screen when its quiz stops being the current one', async () => {
+  await resumeQuiz();
+  await pressButton('Ewe');
+  phone.api.handle(quizRoutes.getCurrentQuiz, () => ({ quiz: null }));
+
+  act(() => phone.device.setState({ isForeground: false }));
+  act(() => phone.device.setState({ isForeground: true }));
+  await advanceTimers(SECOND_MS);
+
+  expect(screen.getByText('Lacaune ewes.')).toBeOnTheScreen();
+});
+
 it('announces the question with its choices, then one time warning', async () => {
   await resumeQuiz();
 

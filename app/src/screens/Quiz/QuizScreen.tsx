@@ -9,10 +9,10 @@ import { DetailQueryView } from '../../components/DetailQueryView';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Toolbar } from '../../components/Toolbar';
-import { useCurrentQuiz } from '../../features/quiz/useCurrentQuiz';
 import { QuizIntro } from './QuizIntro';
 import { QuizPlay } from './QuizPlay';
 import { QuizResult } from './QuizResult';
+import { useDisplayedQuiz } from './useDisplayedQuiz';
 
 function NoQuiz(): ReactNode {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ function AttemptView({ quiz, attempt }: { quiz: Quiz; attempt: QuizAttempt }): R
 
 export function QuizScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useCurrentQuiz();
+  const query = useDisplayedQuiz();
 
   return (
     <DetailQueryView title={t('quiz.title')} query={query}>

@@ -2,30 +2,34 @@ import type { RouteResponse } from '@punnet/domain/api';
 import { SECOND_MS } from '@punnet/domain/calendar';
 import { type Answer, countAttemptSteps, type QuizAttempt, quizRoutes } from '@punnet/domain/quiz';
 import { rewardRoutes } from '@punnet/domain/rewards';
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationOptions,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useInvalidateDraws } from '../../features/draws/useDraws';
-import { ApiError } from '../../libs/apiError';
+import { isRetryable } from '../../libs/apiError';
 import { useApiCache } from '../../services/apiQueries';
 import { useRuntime } from '../../services/runtime';
 
-const RETRY_DELAY_MS = SECOND_MS;
+const ANSWER_RETRY_DELAY_MS = SECOND_MS;
+const FINISH_RETRY_DELAY_MS = 5 * SECOND_MS;
 
 type AttemptQueryData = RouteResponse<typeof quizRoutes.getQuizAttempt>;
 type AttemptMutation<Input = void> = UseMutationResult<QuizAttempt, Error, Input>;
 
-export function isRetryable(error: unknown): boolean {
-  return error instanceof ApiError && error.kind !== 'refused';
-}
-
 function useAttemptMutation<Input = void>(
   mutationFn: (input: Input) => Promise<QuizAttempt>,
+  retryOptions?: Pick<UseMutationOptions, 'retry' | 'retryDelay'>,
 ): AttemptMutation<Input> {
   const apiCache = useApiCache();
   const queryClient = useQueryClient();
   const invalidateDraws = useInvalidateDraws();
   return useMutation({
+    ...retryOptions,
     mutationFn,
     onSuccess(attempt) {
       const input = { params: { id: attempt.quizId } };
@@ -77,15 +81,19 @@ export function useAnswerQuestion(
     if (!isQuestionOpen || !answer || !isRetryable(error)) {
       return;
     }
-    const timer = setTimeout(() => mutate(answer), RETRY_DELAY_MS);
+    const timer = setTimeout(() => mutate(answer), ANSWER_RETRY_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isQuestionOpen, error, answer, mutate]);
 
   return mutation;
 }
 
+/** Retries, also after the screen has closed, so that leaving while offline ends the attempt too. */
 export function useFinishAttempt(quizId: string): AttemptMutation {
   const { api } = useRuntime();
   const params = { id: quizId };
-  return useAttemptMutation(() => api.call(quizRoutes.finishQuizAttempt, { params }));
+  return useAttemptMutation(() => api.call(quizRoutes.finishQuizAttempt, { params }), {
+    retry: (_failureCount, error) => isRetryable(error),
+    retryDelay: FINISH_RETRY_DELAY_MS,
+  });
 }
