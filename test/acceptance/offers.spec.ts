@@ -87,3 +87,15 @@ test('the store is the nearest by position before the nearest by postcode', asyn
 
   await expect(phone.getButton(/^Paris .*Change store/)).toBeVisible();
 });
+
+test('a member goes back from a favourite store to the nearest one', async ({ phone }) => {
+  await phone.launch('offers', {
+    locationPermission: 'granted',
+    position: { lat: 48.86, lng: 2.35 },
+  });
+  await phone.tap('Lyon Croix-Rousse. Change store');
+
+  await phone.tap('Always use my nearest store');
+
+  await expect(phone.getButton(/^Paris .*Change store/)).toBeVisible();
+});

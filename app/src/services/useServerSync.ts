@@ -1,7 +1,8 @@
 import { chainRoutes } from '@punnet/domain/chain';
 import { memberRoutes } from '@punnet/domain/members';
 import isEqual from 'lodash/isEqual';
-import { useEffect } from 'react';
+import throttle from 'lodash/throttle';
+import { useEffect, useState } from 'react';
 
 import { type Runtime, useDeviceValue } from './runtime';
 
@@ -26,6 +27,23 @@ async function refreshMember({ api, session }: Runtime): Promise<void> {
   }
 }
 
+/** The client reports each probe's outcome to `runtime.connection`. */
+function useReconnectionProbe({ api }: Runtime, shouldProbe: boolean): void {
+  // Throttled, or a proxy that blocks one route would cause a tight loop of reconnections.
+  const [probeServer] = useState(() =>
+    throttle(() => void Promise.allSettled([api.call(chainRoutes.getHealth)]), PROBE_INTERVAL_MS),
+  );
+
+  useEffect(() => {
+    if (!shouldProbe) {
+      return;
+    }
+    probeServer();
+    const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [probeServer, shouldProbe]);
+}
+
 /** Catches up with the server whenever the app opens or comes back online. */
 export function useServerSync(runtime: Runtime): void {
   const isOnline = useDeviceValue(runtime.connection);
@@ -44,16 +62,5 @@ export function useServerSync(runtime: Runtime): void {
     }
   }, [runtime, isOnline, isForeground]);
 
-  const shouldProbe = isConnected && isForeground && !isOnline;
-  useEffect(() => {
-    if (!shouldProbe) {
-      return;
-    }
-    // The client reports the outcome to `runtime.connection`.
-    const probeServer = (): void =>
-      void Promise.allSettled([runtime.api.call(chainRoutes.getHealth)]);
-    probeServer();
-    const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [runtime, shouldProbe]);
+  useReconnectionProbe(runtime, isConnected && isForeground && !isOnline);
 }

@@ -7,6 +7,7 @@ export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 
 /** The error code for a correct sign-in code whose address has no member. The code stays valid. */
 export const SIGN_UP_REQUIRED = 'sign_up_required';
+export const TOO_MANY_CODES = 'too_many_codes';
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 

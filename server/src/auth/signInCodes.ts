@@ -4,6 +4,7 @@ import {
   type Credentials,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MINUTES,
+  TOO_MANY_CODES,
 } from '@punnet/domain/auth';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@punnet/domain/calendar';
 import { sql } from 'kysely';
@@ -64,7 +65,7 @@ export async function issueSignInCode(
   if (!issued) {
     throw new HttpError(
       429,
-      'too_many_codes',
+      TOO_MANY_CODES,
       'We’ve sent several codes to this address. Use the latest one, or try again in an hour.',
     );
   }

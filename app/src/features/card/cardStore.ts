@@ -58,9 +58,14 @@ export async function loadCardStore(
     }
   }
 
+  async function saveToken(value: StoredToken | null): Promise<void> {
+    // On a full disk the token lives in memory, so that the card still works online.
+    await token.commit(value).catch(() => Promise.allSettled([token.set(value)]));
+  }
+
   const refresher = createTokenRefresher({
     getStoredToken: token.get,
-    saveToken: token.commit,
+    saveToken,
     activateToken,
     fetchCurrentPair: () => api.call(cardRoutes.refreshToken, { body: { keep: true } }),
   });

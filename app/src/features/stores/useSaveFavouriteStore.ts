@@ -2,7 +2,8 @@ import { useToast } from '../../components/Toast';
 import { useUpdateMember } from '../account/useUpdateMember';
 
 interface FavouriteStoreMutation {
-  saveFavouriteStore: (storeId: string) => void;
+  /** Null clears the favourite. */
+  saveFavouriteStore: (storeId: string | null) => void;
   /** The store whose request is in flight. */
   pendingStoreId: string | null | undefined;
 }
@@ -11,7 +12,7 @@ export function useSaveFavouriteStore(onSuccess: () => void): FavouriteStoreMuta
   const toast = useToast();
   const { mutate, isPending, variables } = useUpdateMember();
 
-  function saveFavouriteStore(storeId: string): void {
+  function saveFavouriteStore(storeId: string | null): void {
     mutate(
       { favouriteStoreId: storeId },
       { onSuccess, onError: error => toast.showError(error, () => saveFavouriteStore(storeId)) },

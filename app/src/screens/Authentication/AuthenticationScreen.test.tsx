@@ -1,4 +1,5 @@
-import { createTestPhone, renderApp, TEST_CODE } from '@punnet/dev/testing';
+import { createTestPhone, Refusal, renderApp, TEST_CODE } from '@punnet/dev/testing';
+import { authRoutes, TOO_MANY_CODES } from '@punnet/domain/auth';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 let phone;
@@ -49,4 +50,16 @@ it('keeps the typed address when going back from the code', async () => {
   await pressButton('Back');
 
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ana@example.com');
+});
+
+it('accepts an earlier code when the server refuses to send another', async () => {
+  phone.api.handle(authRoutes.requestCode, () => {
+    throw new Refusal(429, TOO_MANY_CODES);
+  });
+  await pressButton('Back');
+  await pressButton('Send my code');
+
+  await typeInto('Six-digit code', TEST_CODE);
+
+  expect(await screen.findByText('Hello, Ana')).toBeOnTheScreen();
 });

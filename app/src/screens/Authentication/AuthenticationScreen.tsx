@@ -61,6 +61,7 @@ export function AuthenticationScreen({
       {step.name === 'code' && (
         <CodeEntry
           email={step.details.email}
+          isNewCode={step.isNewCode}
           onVerify={code => verifyCode({ ...step.details, code })}
           onResend={() => requestCode(step.details.email)}
           onChangeEmail={restart}

@@ -16,6 +16,8 @@ import { ResendButton } from './ResendButton';
 
 interface CodeEntryProps {
   email: string;
+  /** False when the server refused to send another code. */
+  isNewCode: boolean;
   onVerify: (code: string) => Promise<void>;
   onResend: () => Promise<void>;
   onChangeEmail: () => void;
@@ -25,7 +27,13 @@ function isCodeRefused(error: unknown): boolean {
   return error instanceof ApiError && error.kind === 'refused';
 }
 
-export function CodeEntry({ email, onVerify, onResend, onChangeEmail }: CodeEntryProps): ReactNode {
+export function CodeEntry({
+  email,
+  isNewCode,
+  onVerify,
+  onResend,
+  onChangeEmail,
+}: CodeEntryProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -45,7 +53,11 @@ export function CodeEntry({ email, onVerify, onResend, onChangeEmail }: CodeEntr
     <>
       <Headline
         title={t('account.codeTitle')}
-        message={t('account.codeMessage', { email, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+        message={
+          isNewCode
+            ? t('account.codeMessage', { email, minutes: SIGN_IN_CODE_LIFETIME_MINUTES })
+            : t('account.codeLimitMessage', { email })
+        }
       />
       <OtpInput
         ref={input}

@@ -3,6 +3,7 @@ import {
   codeRequestSchema,
   SIGN_UP_REQUIRED,
   signUpDetailsSchema,
+  TOO_MANY_CODES,
   type Verification,
 } from '@punnet/domain/auth';
 import { useState } from 'react';
@@ -25,7 +26,7 @@ type Details = Omit<Verification, 'code'>;
 
 export type AuthenticationStep =
   | { name: 'details' }
-  | { name: 'code'; details: Details }
+  | { name: 'code'; details: Details; isNewCode: boolean }
   /** Sign-in found no member. The verified code is used again with the sign-up details. */
   | { name: 'newMember'; email: string; code: string };
 
@@ -57,8 +58,16 @@ export function useAuthenticationFlow(intent: 'signIn' | 'signUp'): Authenticati
   }
 
   async function askForCode(details: Details): Promise<void> {
-    await requestCode(details.email);
-    setStep({ name: 'code', details });
+    try {
+      await requestCode(details.email);
+      setStep({ name: 'code', details, isNewCode: true });
+    } catch (error) {
+      // The latest of the codes already sent may still work.
+      if (!isRefusal(error, TOO_MANY_CODES)) {
+        throw error;
+      }
+      setStep({ name: 'code', details, isNewCode: false });
+    }
   }
 
   async function verifyCode(verification: Verification): Promise<void> {

@@ -119,3 +119,11 @@ it("judges expiry by the server's time after an offline restart with a fast cloc
 
   expect(getShownToken()).toBe(`${TEST_CARD.number}-0`);
 });
+
+it('shows a code when the phone cannot store it', async () => {
+  phone.services.storage.setItem = () => Promise.reject(new Error('The disk is full'));
+
+  await openCard();
+
+  expect(getShownToken()).toContain(TEST_CARD.number);
+});

@@ -2,7 +2,7 @@ import { privacyRoutes } from '@punnet/domain/privacy';
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import noop from 'lodash/noop';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/BottomSheet';
@@ -11,7 +11,7 @@ import { FieldError } from '../../components/FieldError';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useWipeList } from '../../features/list/useWipeList';
-import { getErrorMessage } from '../../libs/apiError';
+import { getErrorMessage, isRefusal, isRetryable } from '../../libs/apiError';
 import { useRuntime } from '../../services/runtime';
 
 interface ConfirmDeletionSheetProps {
@@ -25,16 +25,36 @@ export function ConfirmDeletionSheet({ email, onClose }: ConfirmDeletionSheetPro
   const navigation = useNavigation();
   const { api, session } = useRuntime();
   const wipeList = useWipeList();
+  const hasUnansweredAttempt = useRef(false);
+
+  async function requestDeletion(): Promise<void> {
+    try {
+      await api.call(privacyRoutes.deleteAccount);
+    } catch (error) {
+      // Deleting ends the session, so this is how a retry learns that the first request got through.
+      const isAlreadyDeleted = hasUnansweredAttempt.current && isRefusal(error, 'unauthorized');
+      if (!isAlreadyDeleted) {
+        hasUnansweredAttempt.current ||= isRetryable(error);
+        throw error;
+      }
+    }
+  }
 
   const deletion = useMutation({
     async mutationFn() {
-      await api.call(privacyRoutes.deleteAccount);
+      await requestDeletion();
       await wipeList();
       await session.clear();
     },
     onSuccess() {
       navigation.reset({ routes: [{ name: 'Tabs' }] });
       toast.show({ message: t('profile.deletion.done') });
+    },
+    onError(error) {
+      // Without a session, this sheet has closed.
+      if (isRefusal(error, 'unauthorized')) {
+        toast.show({ message: t('profile.deletion.signInAgain') });
+      }
     },
   });
 

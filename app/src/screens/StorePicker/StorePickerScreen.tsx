@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/Button';
+import { Footer, Screen } from '../../components/Screen';
 import { Toolbar } from '../../components/Toolbar';
 import { StoreFinder } from '../../features/stores/StoreFinder';
 import { StoreRow } from '../../features/stores/StoreRow';
@@ -26,6 +27,16 @@ export function StorePickerScreen({ navigation }: ScreenProps<'StorePicker'>): R
           />
         )}
       />
+      {member?.favouriteStoreId && (
+        <Footer>
+          <Button
+            variant="outline"
+            label={t('stores.useNearestStore')}
+            isBusy={pendingStoreId === null}
+            onPress={() => saveFavouriteStore(null)}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

@@ -39,6 +39,8 @@ export const account = {
   sendCode: 'Send my code',
   codeTitle: 'Check your inbox',
   codeMessage: 'Enter the code we sent to {{email}}. It works for {{minutes}} minutes.',
+  codeLimitMessage:
+    'We’ve already sent several codes to {{email}}. Enter the latest one, or try again in an hour.',
   codeLabel: 'Six-digit code',
   checkingCode: 'Checking your code…',
   codeResent: 'We’ve sent a new code.',

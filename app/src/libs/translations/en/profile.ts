@@ -17,7 +17,7 @@ export const profile = {
   notifyDraws: 'Draws and contests',
   notifyDrawsDetail: 'The results of the draws you enter',
   notifyRewards: 'Vouchers and gifts',
-  notifyRewardsDetail: 'When a reward is waiting for you',
+  notifyRewardsDetail: 'A reminder before a reward expires',
   marketingConsent: 'News and offers by e-mail',
   marketingConsentDetail: 'You can withdraw your consent at any time',
   phone: 'This phone',
@@ -49,6 +49,7 @@ export const profile = {
     confirmMessage: 'This ends the membership of {{email}} for good.',
     confirm: 'Yes, delete it',
     keep: 'Keep my account',
+    signInAgain: 'Your account isn’t deleted yet. Sign in again to delete it.',
     done: 'Your account is deleted.',
   },
 };

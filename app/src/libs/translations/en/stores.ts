@@ -5,6 +5,7 @@ export const stores = {
   changeStore: '{{name}}. Change store',
   myStore: 'My store',
   nearestStore: 'Your nearest store',
+  useNearestStore: 'Always use my nearest store',
   findStore: 'Find a store near you',
   findStoreDetail: 'Opening hours, addresses and offers',
   searchLabel: 'Postcode or city',
