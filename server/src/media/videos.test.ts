@@ -8,9 +8,15 @@ import { storeVideo } from '../platform/media/mediaStore';
 const server = await setUpTestServer();
 const { mediaDirectory } = server.context.settings;
 
+function createBox(type, payload) {
+  const box = Buffer.concat([Buffer.alloc(4), Buffer.from(type, 'latin1'), Buffer.from(payload)]);
+  box.writeUInt32BE(box.length);
+  return box;
+}
+
 /** The box headers of a video file, without any frames. */
 function createVideoContent({ brand = 'isom', codecBox = 'avcC' } = {}) {
-  return Buffer.from(`\0\0\0\x0cftyp${brand}\0\0\0\x08${codecBox}`, 'latin1');
+  return Buffer.concat([createBox('ftyp', brand), createBox(codecBox, '')]);
 }
 
 it('serves byte ranges of a video, which iOS requires', async () => {
@@ -24,6 +30,21 @@ it('serves byte ranges of a video, which iOS requires', async () => {
     headers: { 'content-type': 'video/mp4' },
     body: 'ftyp',
   });
+});
+
+it('erases the position from a video, and leaves its frames where they are', async () => {
+  const createFile = movieChild =>
+    Buffer.concat([
+      createVideoContent(),
+      createBox('moov', movieChild),
+      createBox('mdat', 'frames'),
+    ]);
+  const position = createBox('©xyz', '+45.7700+004.8300/');
+
+  const key = await storeVideo(mediaDirectory, createFile(createBox('udta', position)));
+
+  const { rawPayload } = await server.http.inject(`/media/files/${key}.mp4`);
+  expect(rawPayload).toEqual(createFile(createBox('free', Buffer.alloc(position.length))));
 });
 
 it('links the player page to its video under any path prefix', async () => {

@@ -12,10 +12,10 @@ import {
 import sharp from 'sharp';
 
 import { HttpError } from '../http/httpError';
+import { eraseMp4Metadata, isH264Mp4 } from './mp4';
 
 // The largest comes last, since its file marks the picture as complete.
 const RENDITION_ORDER: ImageSize[] = ['small', 'medium', 'large'];
-const QUICKTIME_BRAND = 'qt  ';
 
 function hashContent(content: Buffer): string {
   return hash('sha256', content).slice(0, 24);
@@ -60,21 +60,16 @@ export async function storeImage(mediaDirectory: string, content: Buffer): Promi
   return key;
 }
 
-// Checks box names only: `ftyp` opens an MP4 or QuickTime file, and `avcC` configures H.264.
-function isH264Mp4(content: Buffer): boolean {
-  const firstBoxType = content.toString('latin1', 4, 8);
-  const majorBrand = content.toString('latin1', 8, 12);
-  return firstBoxType === 'ftyp' && majorBrand !== QUICKTIME_BRAND && content.includes('avcC');
-}
-
-/** Stores a video unchanged and returns its key. Only H.264 in MP4 plays on every phone. */
+/** Stores a video without its metadata, and returns its key. Only H.264 in MP4 plays on every phone. */
 export async function storeVideo(mediaDirectory: string, content: Buffer): Promise<string> {
   if (!isH264Mp4(content)) {
     throw new HttpError(422, 'unsupported_video', 'Export the video as an MP4 file with H.264.');
   }
   const key = `video-${hashContent(content)}`;
   if (!hasMedia(mediaDirectory, key)) {
-    await writeFileAtomically(path.join(mediaDirectory, getMediaFileName(key)), content);
+    const video = Buffer.from(content);
+    eraseMp4Metadata(video);
+    await writeFileAtomically(path.join(mediaDirectory, getMediaFileName(key)), video);
   }
   return key;
 }
