@@ -147,6 +147,7 @@ test.each(['products', 'stores', 'offers'] as const)(
       code: '000123',
       name: '=1+1',
       seasonMonths: [12, 1],
+      advice: { choose: '', store: '', freeze: '', cook: 'Peel.\n\nSimmer.', useUp: '' },
       tillLabels: ['CLEM', 'CLEM CORSE'],
     });
     const store = await createTestStore(server, {

@@ -37,6 +37,7 @@ const adviceColumns = productAdviceSchema.keyof().options.map((topic): ProductCo
   name: `advice_${snakeCase(topic)}`,
   field: `advice.${topic}`,
   emptyValue: '',
+  parse: ({ text }) => text,
   format: product => product.advice[topic],
 }));
 
