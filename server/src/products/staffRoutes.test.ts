@@ -98,6 +98,18 @@ describe('tips coverage', () => {
     ]);
   });
 
+  it('keeps the whole codes of fixed barcodes that share their first digits', async () => {
+    const lines = [
+      { code: '2000000000015', label: 'BAGUETTE' },
+      { code: '2000000000022', label: 'SAC' },
+    ];
+    await postLines(lines);
+
+    expect(await listUnmatchedLines()).toEqual(
+      expect.arrayContaining(lines.map(line => expect.objectContaining(line))),
+    );
+  });
+
   it('groups scale barcodes by their item digits', async () => {
     await postLines([
       { code: '2123456001234', label: 'BRIE' },

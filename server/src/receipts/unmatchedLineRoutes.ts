@@ -10,6 +10,8 @@ import type { OfficeRouter } from '../office/officeRouter';
 import type { Database } from '../platform/database/connection';
 import { LINE_PRODUCT_ID, SCALE_ITEM_CODE } from './lineProduct';
 
+const ITEM_CODE = sql`coalesce(${SCALE_ITEM_CODE}, code)`;
+
 // Equal lines are grouped first, so that each is looked up once.
 async function selectUnmatchedLines(db: Database): Promise<UnmatchedLine[]> {
   const { rows } = await sql<Omit<UnmatchedLine, 'id'>>`
@@ -20,12 +22,22 @@ async function selectUnmatchedLines(db: Database): Promise<UnmatchedLine[]> {
         select id from receipt order by purchased_at desc limit ${sql.lit(COVERAGE_RECEIPT_COUNT)}
       ))
       group by kind, code, search_label
+    ),
+    item as (
+      select *, ${ITEM_CODE} as item_code,
+        min(search_label) over same_item <> max(search_label) over same_item as has_other_labels
+      from line
+      window same_item as (partition by ${ITEM_CODE})
     )
-    select coalesce(${SCALE_ITEM_CODE}, code) as code, min(label) as label,
-      sum(line_count) as line_count
-    from line
+    select min(label) as label, sum(line_count) as line_count,
+      -- Seven digits that several labels share start fixed barcodes, and name no single item.
+      case
+        when search_label = '' or not has_other_labels then item_code
+        when count(*) = 1 then min(code)
+      end as code
+    from item as line
     where ${LINE_PRODUCT_ID} is null and (code is not null or search_label <> '')
-    group by 1, search_label
+    group by item_code, has_other_labels, search_label
   `.execute(db);
   return rows.map(row => ({ ...row, id: JSON.stringify([row.label, row.code]) }));
 }
