@@ -87,6 +87,14 @@ test('a copy of a past contest gets next week’s dates', async ({ office }) => 
   );
 });
 
+test('a copy of a scheduled draw opens when that one closes', async ({ office }) => {
+  await office.goto(`/office/#/draws/${getDemoDrawId('weekly', '2027-01-11')}/show`);
+
+  await office.getByRole('link', { name: 'Copy to next week' }).click();
+
+  await expect(office.getByLabel('Opens')).toHaveValue('2027-01-17T20:00');
+});
+
 test('an editor corrects a quiz and removes its voucher', async ({ office, server }) => {
   const { id } = await createTestQuiz(server);
   await office.goto(`/office/#/quizzes/${id}`);

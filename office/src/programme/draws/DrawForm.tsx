@@ -1,4 +1,3 @@
-import { addDays, getInstantAt, getWeekStart } from '@punnet/domain/calendar';
 import { type DrawInput, drawInputSchema } from '@punnet/domain/draws';
 import type { OfficeDraw, StaffSession } from '@punnet/domain/office';
 import type { ReactNode } from 'react';
@@ -14,9 +13,8 @@ import { ChainDateTimeInput } from '../../inputs/ChainDateTimeInput';
 import { createChoices } from '../../inputs/choices';
 import { PictureInput } from '../../inputs/mediaInputs';
 import { ContestSection } from './ContestSection';
+import { getNextWeekPeriod } from './drawPeriod';
 import { DRAW_KIND_LABELS } from './labels';
-
-const DEFAULT_CLOSING_TIME = '20:00';
 
 // The form keeps the values of the other kind's inputs while they are hidden.
 const formSchema = z.preprocess(
@@ -25,17 +23,14 @@ const formSchema = z.preprocess(
   drawInputSchema,
 );
 
-/** Next week's draw opens as this week's closes, so that one is always open. */
-function getDefaultValues({ today, chain }: StaffSession): Partial<DrawInput> {
-  const sunday = addDays(getWeekStart(today), 6);
+function getDefaultValues(session: StaffSession): Partial<DrawInput> {
   return {
     kind: 'weekly',
     imageKey: null,
-    opensAt: getInstantAt(sunday, DEFAULT_CLOSING_TIME, chain.timeZone).toISOString(),
-    closesAt: getInstantAt(addDays(sunday, 7), DEFAULT_CLOSING_TIME, chain.timeZone).toISOString(),
+    ...getNextWeekPeriod(session),
     winnerCount: 1,
     minimumAge: 18,
-    promoter: chain.companyName,
+    promoter: session.chain.companyName,
   };
 }
 

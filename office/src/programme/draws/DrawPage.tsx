@@ -7,12 +7,14 @@ import { DeleteWithConfirmButton, useGetRecordId } from 'react-admin';
 import { Link } from 'react-router-dom';
 
 import { useRouteQuery } from '../../api/hooks';
+import { useSession } from '../../api/session';
 import { Facts } from '../../components/Facts';
 import { LoadState } from '../../components/LoadState';
 import { Page } from '../../components/Page';
 import { Picture } from '../../components/Picture';
 import { TabbedPanels } from '../../components/TabbedPanels';
 import { DateTime } from '../../components/values';
+import { getCopyPeriod } from './drawPeriod';
 import { DrawStatusTag } from './DrawStatusTag';
 import { DrawTerms } from './DrawTerms';
 import { EntryTable } from './EntryTable';
@@ -22,6 +24,7 @@ import { PublicRecord } from './PublicRecord';
 import { WinnerTable } from './WinnerTable';
 
 function DrawActions({ draw }: { draw: OfficeDraw }): ReactNode {
+  const copy = { ...omit(draw, 'id'), ...getCopyPeriod(draw, useSession()) };
   return (
     <>
       {draw.entryCount === 0 && (
@@ -33,12 +36,7 @@ function DrawActions({ draw }: { draw: OfficeDraw }): ReactNode {
           confirmColor="warning"
         />
       )}
-      <Button
-        component={Link}
-        to="/draws/create"
-        state={{ record: omit(draw, 'id', 'opensAt', 'closesAt') }}
-        variant="outlined"
-      >
+      <Button component={Link} to="/draws/create" state={{ record: copy }} variant="outlined">
         Copy to next week
       </Button>
       {draw.status === 'upcoming' && (
