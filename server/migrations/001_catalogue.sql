@@ -14,7 +14,8 @@ create table store (
   time_zone text not null,
   hours jsonb not null,
   exceptions jsonb not null,
-  notices text[] not null
+  notices text[] not null,
+  is_archived boolean not null default false
 );
 
 create table postcode (

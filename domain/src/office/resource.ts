@@ -7,6 +7,8 @@ export const OFFICE_API_PATH = '/office/api';
 export const MAX_PAGE_SIZE = 2000;
 const MAX_PAGE_NUMBER = 10_000;
 
+export const STALE_VERSION = 'stale_version';
+
 /** A request or response body that is sent as raw bytes. */
 export const fileSchema = z.custom<Uint8Array>(
   value => value instanceof Uint8Array,
@@ -19,6 +21,12 @@ const pageQuerySchema = z.object({
   order: z.enum(['asc', 'desc']).default('asc'),
   q: searchTextSchema.default(''),
 });
+
+const versionSchema = z.object({ version: z.string().max(64) });
+const updateQuerySchema = versionSchema.partial();
+
+/** An update that sends `version` is refused with STALE_VERSION if the record has since changed. */
+export type Versioned<Entity> = Entity & z.infer<typeof versionSchema>;
 
 export type ListQuery<SortField extends string = string> = z.infer<typeof pageQuerySchema> & {
   sort: SortField;
@@ -43,9 +51,13 @@ export type ListRoute<Item, Query> = StaffRoute<ListPage<Item>> & { query: z.Zod
 
 export type ResourceRoutes<Entity, Input, Query> = {
   list: ListRoute<Entity, Query>;
-  get: StaffRoute<Entity> & { params: typeof idParamsSchema };
+  get: StaffRoute<Versioned<Entity>> & { params: typeof idParamsSchema };
   create: StaffRoute<Entity> & { body: z.ZodType<Input> };
-  update: StaffRoute<Entity> & { params: typeof idParamsSchema; body: z.ZodType<Input> };
+  update: StaffRoute<Entity> & {
+    params: typeof idParamsSchema;
+    query: typeof updateQuerySchema;
+    body: z.ZodType<Input>;
+  };
   delete: StaffRoute<object> & { params: typeof idParamsSchema };
 };
 
@@ -101,9 +113,20 @@ export function defineResourceRoutes<
   const item = { ...collection, path: `${list.path}/:id`, params: idParamsSchema };
   return {
     list,
-    get: { ...item, method: 'GET', summary: `Get one of the ${name}` },
+    get: {
+      ...item,
+      method: 'GET',
+      summary: `Get one of the ${name}`,
+      response: response.and(versionSchema),
+    },
     create: { ...collection, method: 'POST', summary: `Add to the ${name}`, body, status: 201 },
-    update: { ...item, method: 'PUT', summary: `Replace one of the ${name}`, body },
+    update: {
+      ...item,
+      method: 'PUT',
+      summary: `Replace one of the ${name}`,
+      query: updateQuerySchema,
+      body,
+    },
     delete: {
       ...item,
       method: 'DELETE',

@@ -25,8 +25,12 @@ async function readError(response: Response): Promise<HttpError> {
   const { data } = errorResponseSchema.safeParse(await response.json().catch(() => null));
   const message = data?.message ?? UNREACHABLE_MESSAGE;
   // A react-admin form shows `errors` beside its inputs, and `root.serverError` as a notification.
-  const errors = data?.field && set({ root: { serverError: message } }, data.field, message);
-  return new HttpError(message, response.status, { errors });
+  // Without `errors` it would count as saved, and stop guarding the typed text.
+  const errors = { root: { serverError: message } };
+  if (data?.field) {
+    set(errors, data.field, message);
+  }
+  return new HttpError(message, response.status, { code: data?.code, errors });
 }
 
 /** Rejects with an HttpError whose message is fit to show. */

@@ -1,4 +1,5 @@
 import { type ListPage, OFFICE_API_PATH } from '@punnet/domain/office';
+import get from 'lodash/get.js';
 import type { DataProvider, GetListParams, GetListResult, Identifier, RaRecord } from 'react-admin';
 
 import { sendRequest } from './client';
@@ -49,9 +50,11 @@ export const dataProvider: DataProvider = {
   create: async (resource, { data }) => ({
     data: await sendRequest('POST', `${OFFICE_API_PATH}/${resource}`, { body: data }),
   }),
-  update: async (resource, { id, data }) => ({
-    data: await sendRequest('PUT', getRecordPath(resource, id as Identifier), { body: data }),
-  }),
+  async update(resource, { id, data, previousData, meta }) {
+    const version: unknown = get(meta, 'shouldOverwrite') ? undefined : previousData.version;
+    const path = getRecordPath(resource, id as Identifier);
+    return { data: await sendRequest('PUT', path, { query: { version }, body: data }) };
+  },
   delete: async (resource, { id }) => ({
     data: await sendRequest('DELETE', getRecordPath(resource, id)),
   }),

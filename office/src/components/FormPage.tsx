@@ -1,5 +1,8 @@
-import { Box, Stack } from '@mui/material';
-import type { ReactNode } from 'react';
+import { Alert, Box, Button, Stack } from '@mui/material';
+import { STALE_VERSION } from '@punnet/domain/office';
+import { useIsMutating } from '@tanstack/react-query';
+import get from 'lodash/get.js';
+import { type ReactNode, useState } from 'react';
 import {
   CreateBase,
   DeleteWithConfirmButton,
@@ -16,6 +19,7 @@ import { useParams } from 'react-router-dom';
 import type { z } from 'zod';
 
 import { createResolver } from '../inputs/createResolver';
+import { UPLOAD_MUTATION_KEY } from '../inputs/mediaInputs';
 import { LoadState } from './LoadState';
 import { Page } from './Page';
 
@@ -32,18 +36,44 @@ interface FormPageProps {
   children: ReactNode;
 }
 
+interface RecordFormProps extends FormPageProps {
+  /** Set once a save was refused because someone else had changed the record. */
+  hasConflict?: boolean;
+}
+
+/** A cache entry of its own, so that no stale copy is shown and then reset while the editor types. */
+const RECORD_QUERY_OPTIONS = { meta: { isForForm: true }, gcTime: 0 };
+
+function ConflictAlert(): ReactNode {
+  return (
+    <Alert
+      severity="warning"
+      action={
+        <Button href={location.href} target="_blank">
+          See their version
+        </Button>
+      }
+      sx={{ width: '100%', mb: 1.5 }}
+    >
+      Your changes aren’t saved. If you save again, they replace the other person’s.
+    </Alert>
+  );
+}
+
 function RecordForm({
   noun,
   schema,
   defaultValues,
   deleteWarning,
   actions,
+  hasConflict,
   children,
-}: FormPageProps): ReactNode {
+}: RecordFormProps): ReactNode {
   const resource = useResourceContext() ?? '';
   const record = useRecordContext();
   const getResourceLabel = useGetResourceLabel();
   const getRecordTitle = useGetRecordRepresentation(resource);
+  const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
 
   return (
     <Box sx={{ maxWidth: 960 }}>
@@ -60,7 +90,8 @@ function RecordForm({
         >
           {children}
           <Stack direction="row" sx={styles.toolbar}>
-            <SaveButton icon={<></>} sx={{ minWidth: 140 }} />
+            {hasConflict && <ConflictAlert />}
+            <SaveButton icon={<></>} disabled={isUploading} sx={{ minWidth: 140 }} />
             {record && deleteWarning && (
               <DeleteWithConfirmButton
                 size="medium"
@@ -76,9 +107,30 @@ function RecordForm({
   );
 }
 
-function LoadedRecordForm(props: FormPageProps): ReactNode {
+function LoadedRecordForm(props: RecordFormProps): ReactNode {
   const { isPending } = useEditContext();
   return isPending ? <LoadState /> : <RecordForm {...props} />;
+}
+
+function EditForm(props: FormPageProps): ReactNode {
+  const [hasConflict, setHasConflict] = useState(false);
+
+  // The form itself shows every error's message.
+  function detectConflict(error: Error): void {
+    if (get(error, 'body.code') === STALE_VERSION) {
+      setHasConflict(true);
+    }
+  }
+
+  return (
+    <EditBase
+      mutationMode="pessimistic"
+      queryOptions={RECORD_QUERY_OPTIONS}
+      mutationOptions={{ meta: { shouldOverwrite: hasConflict }, onError: detectConflict }}
+    >
+      <LoadedRecordForm {...props} hasConflict={hasConflict} />
+    </EditBase>
+  );
 }
 
 /** The current resource's form, for both its `create` and its `edit` route. */
@@ -91,11 +143,7 @@ export function FormPage(props: FormPageProps): ReactNode {
       </CreateBase>
     );
   }
-  return (
-    <EditBase mutationMode="pessimistic">
-      <LoadedRecordForm {...props} />
-    </EditBase>
-  );
+  return <EditForm key={id} {...props} />;
 }
 
 const styles = {
@@ -103,6 +151,7 @@ const styles = {
     position: 'sticky',
     bottom: 0,
     zIndex: 2,
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     py: 1.5,
     borderTop: 1,

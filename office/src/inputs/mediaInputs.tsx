@@ -10,6 +10,7 @@ import { FileButton } from '../components/FileButton';
 import { Picture } from '../components/Picture';
 import { type FieldProps, useField } from './useField';
 
+export const UPLOAD_MUTATION_KEY = ['upload'];
 const PREVIEW_SIZE = 112;
 
 interface MediaInputProps extends FieldProps {
@@ -29,6 +30,7 @@ function MediaInput({
 }: MediaInputProps): ReactNode {
   const { value, setValue, errorMessage, inputRef } = useField<string>(source);
   const upload = useMutation({
+    mutationKey: UPLOAD_MUTATION_KEY,
     mutationFn: async (file: File) => callRoute(route, { body: await readFileBody(file, route) }),
     onSuccess: ({ key }) => setValue(key),
   });

@@ -2,7 +2,7 @@ import type { SignUpDetails } from '@punnet/domain/auth';
 import type { Member, MemberUpdate } from '@punnet/domain/members';
 
 import { createCard } from '../card/cards';
-import { type Database, isConstraintViolation } from '../platform/database/connection';
+import type { Database } from '../platform/database/connection';
 import { HttpError } from '../platform/http/httpError';
 
 export async function getMember(db: Database, memberId: string): Promise<Member> {
@@ -68,6 +68,20 @@ export async function createMember(
   return id;
 }
 
+/** Keeps the store from being archived or deleted until `transaction` ends. */
+async function lockListedStore(transaction: Database, storeId: string): Promise<void> {
+  const store = await transaction
+    .selectFrom('store')
+    .select('id')
+    .where('id', '=', storeId)
+    .where('isArchived', '=', false)
+    .forShare()
+    .executeTakeFirst();
+  if (!store) {
+    throw new HttpError(422, 'unknown_store', 'We couldn’t find that store.', 'favouriteStoreId');
+  }
+}
+
 export async function updateMember(
   db: Database,
   memberId: string,
@@ -76,18 +90,24 @@ export async function updateMember(
   if (Object.keys(update).length === 0) {
     return;
   }
-  try {
-    await db
+  await db.transaction().execute(async transaction => {
+    if (update.favouriteStoreId) {
+      await lockListedStore(transaction, update.favouriteStoreId);
+    }
+    await transaction
       .updateTable('member')
       .set({ ...update, postcode: update.postcode === '' ? null : update.postcode })
       .where('id', '=', memberId)
       .execute();
-  } catch (error) {
-    if (isConstraintViolation(error, 'member_favourite_store_id_fkey')) {
-      throw new HttpError(422, 'unknown_store', 'We couldn’t find that store.', 'favouriteStoreId');
-    }
-    throw error;
-  }
+  });
+}
+
+export async function clearFavouriteStore(transaction: Database, storeId: string): Promise<void> {
+  await transaction
+    .updateTable('member')
+    .set({ favouriteStoreId: null })
+    .where('favouriteStoreId', '=', storeId)
+    .execute();
 }
 
 export async function markMemberDeleted(db: Database, memberId: string, now: Date): Promise<void> {

@@ -1,11 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
-import type { ListPage, ResourceRoutes } from '@punnet/domain/office';
+import { type ListPage, type ResourceRoutes, STALE_VERSION } from '@punnet/domain/office';
+import { sql } from 'kysely';
 import get from 'lodash/get.js';
 import isEqual from 'lodash/isEqual.js';
 
 import type { Database } from '../platform/database/connection';
-import { createNotFoundError } from '../platform/http/httpError';
+import { createNotFoundError, HttpError } from '../platform/http/httpError';
 import type { Change } from './changeLog';
 import type { OfficeRouter } from './officeRouter';
 
@@ -39,6 +40,27 @@ async function getRecord<Entity>(
   return record;
 }
 
+/** A hash of the content, so that a change made by an import counts too. */
+function getRecordVersion(record: object): string {
+  return hash('sha256', JSON.stringify(record));
+}
+
+/** Reads a record that no other editor can update until `transaction` ends. */
+async function lockRecord<Entity extends object>(
+  transaction: Database,
+  source: RecordSource<Entity>,
+  { id, version }: { id: string; version?: string },
+): Promise<Entity> {
+  // An advisory lock, because a record can span several tables.
+  await sql`select pg_advisory_xact_lock(hashtext(${id}))`.execute(transaction);
+  const record = await getRecord(transaction, source, id);
+  if (version !== undefined && version !== getRecordVersion(record)) {
+    const message = `Someone else has changed this ${source.noun} since you opened it.`;
+    throw new HttpError(409, STALE_VERSION, message);
+  }
+  return record;
+}
+
 function describeChange<Entity extends { id: string }>(
   verb: string,
   source: RecordSource<Entity>,
@@ -63,7 +85,10 @@ export function serveUndeletableResource<
 
   office.handleRead(routes.list, ({ query }) => repository.list(db, query));
 
-  office.handleRead(routes.get, ({ params }) => getRecord(db, repository, params.id));
+  office.handleRead(routes.get, async ({ params }) => {
+    const record = await getRecord(db, repository, params.id);
+    return { ...record, version: getRecordVersion(record) };
+  });
 
   office.handleWrite(routes.create, async (transaction, { body }) => {
     const id = randomUUID();
@@ -72,8 +97,8 @@ export function serveUndeletableResource<
     return { response: record, change: describeChange('Added', repository, record) };
   });
 
-  office.handleWrite(routes.update, async (transaction, { params, body }) => {
-    const previous = await getRecord(transaction, repository, params.id);
+  office.handleWrite(routes.update, async (transaction, { params, query, body }) => {
+    const previous = await lockRecord(transaction, repository, { ...params, ...query });
     await repository.save(transaction, { ...body, id: previous.id }, previous);
     const record = await getRecord(transaction, repository, previous.id);
     const changedFields = Object.keys(body).filter(

@@ -25,6 +25,7 @@ async function checkStores(
   const stores = await db
     .selectFrom('store')
     .select(['name', sql<boolean>`exists (${query})`.as('hasRow')])
+    .where('isArchived', '=', false)
     .orderBy('name')
     .execute();
   const storeNames = stores.filter(store => !store.hasRow).map(store => store.name);
@@ -53,7 +54,7 @@ export async function listWarnings(context: ServerContext, role: StaffRole): Pro
   const tillKeyQuery = sql`select from till_key where store_id = store.id`;
 
   return [
-    await checkChain(db, 'noStores', sql`select from store`),
+    await checkChain(db, 'noStores', sql`select from store where not is_archived`),
     await checkChain(db, 'noProducts', sql`select from product where not is_archived`),
     await checkStores(db, 'noOffersToday', buildStoreOffersQuery(today)),
     await checkStores(db, 'noOffersNextMonday', buildStoreOffersQuery(nextMonday)),

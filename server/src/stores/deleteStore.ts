@@ -28,7 +28,8 @@ export async function deleteStore(transaction: Database, { id }: Store): Promise
       throw new HttpError(409, 'store_in_use', message);
     }
     if (getErrorCode(error) === FOREIGN_KEY_VIOLATION) {
-      const message = 'Members have shopped in this store, so it can’t be deleted.';
+      const message =
+        'Members have shopped in this store, so it can’t be deleted. Archive it instead.';
       throw new HttpError(409, 'store_in_use', message);
     }
     throw error;

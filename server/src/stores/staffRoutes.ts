@@ -1,5 +1,6 @@
 import { officeStoreRoutes } from '@punnet/domain/office';
 
+import { clearFavouriteStore } from '../members/members';
 import { createListPage } from '../office/listPages';
 import type { OfficeRouter } from '../office/officeRouter';
 import { serveResource } from '../office/serveResource';
@@ -16,7 +17,12 @@ export function registerStoreStaffRoutes(office: OfficeRouter): void {
         [store.code, store.name, store.postcode, store.city].join(' '),
       ),
     find: (db, id) => db.selectFrom('store').selectAll().where('id', '=', id).executeTakeFirst(),
-    save: (transaction, store) => saveStores(transaction, [store]),
+    async save(transaction, store) {
+      await saveStores(transaction, [store]);
+      if (store.isArchived) {
+        await clearFavouriteStore(transaction, store.id);
+      }
+    },
     delete: deleteStore,
   });
 }

@@ -7,7 +7,7 @@ import { AddButton } from '../../components/AddButton';
 import { ListPage } from '../../components/ListPage';
 import { PictureLabel } from '../../components/PictureLabel';
 import { RecordLink } from '../../components/RecordLink';
-import { Tag } from '../../components/Tag';
+import { VisibilityTag } from '../../components/Tag';
 import { Money } from '../../components/values';
 import { ImportButton } from '../imports/ImportButton';
 import { DEPARTMENT_CHOICES, DEPARTMENT_NAMES } from './choices';
@@ -27,10 +27,6 @@ function renderName({ imageKey, department, name, origin }: OfficeProduct): Reac
       caption={origin}
     />
   );
-}
-
-function renderStatus({ isArchived }: OfficeProduct): ReactNode {
-  return isArchived ? <Tag label="Archived" /> : <Tag label="In the app" tint="produce" />;
 }
 
 export function ProductList(): ReactNode {
@@ -69,7 +65,10 @@ export function ProductList(): ReactNode {
           render={product => <Money cents={product.priceCents} />}
         />
         <Column source="unit" disableSort />
-        <Column label="Status" render={renderStatus} />
+        <Column
+          label="Status"
+          render={product => <VisibilityTag isArchived={product.isArchived} />}
+        />
       </DataTable>
     </ListPage>
   );

@@ -1,7 +1,7 @@
-import { storeInputSchema } from '@punnet/domain/stores';
 import { moment } from '@punnet/domain/calendar';
+import { officeStoreRoutes } from '@punnet/domain/office';
 import type { ReactNode } from 'react';
-import { AutocompleteInput, DateInput, NumberInput, TextInput } from 'react-admin';
+import { AutocompleteInput, BooleanInput, DateInput, NumberInput, TextInput } from 'react-admin';
 
 import { useSession } from '../../api/session';
 import { FormPage } from '../../components/FormPage';
@@ -17,7 +17,7 @@ export function StoreForm(): ReactNode {
   return (
     <FormPage
       noun="store"
-      schema={storeInputSchema}
+      schema={officeStoreRoutes.create.body}
       defaultValues={{ timeZone, addressLines: [], hours: [], exceptions: [], notices: [] }}
       deleteWarning="It leaves the app and its till keys stop working. A store that has made sales can’t be deleted."
     >
@@ -65,6 +65,13 @@ export function StoreForm(): ReactNode {
           </FormRow>
           <SpecialHoursInput source="ranges" />
         </RowsInput>
+      </FormSection>
+      <FormSection title="Closed for good?">
+        <BooleanInput
+          source="isArchived"
+          label="Archived"
+          helperText="It leaves the app, and stops being anyone’s favourite. Members’ receipts keep it."
+        />
       </FormSection>
     </FormPage>
   );

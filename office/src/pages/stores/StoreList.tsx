@@ -1,14 +1,15 @@
 import storefrontUrl from '@punnet/brand/drawings/storefront.svg';
-import type { Store } from '@punnet/domain/stores';
+import type { OfficeStore } from '@punnet/domain/office';
 import type { ReactNode } from 'react';
 import { DataTable } from 'react-admin';
 
 import { AddButton } from '../../components/AddButton';
 import { ListPage } from '../../components/ListPage';
 import { RecordLink } from '../../components/RecordLink';
+import { VisibilityTag } from '../../components/Tag';
 import { ImportButton } from '../imports/ImportButton';
 
-const Column = DataTable.Col<Store>;
+const Column = DataTable.Col<OfficeStore>;
 
 export function StoreList(): ReactNode {
   return (
@@ -34,6 +35,7 @@ export function StoreList(): ReactNode {
         <Column source="code" />
         <Column label="Address" render={store => store.addressLines.join(', ')} />
         <Column source="city" label="Town" render={store => `${store.city} ${store.postcode}`} />
+        <Column label="Status" render={store => <VisibilityTag isArchived={store.isArchived} />} />
       </DataTable>
     </ListPage>
   );

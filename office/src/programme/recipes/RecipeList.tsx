@@ -8,7 +8,7 @@ import { AddButton } from '../../components/AddButton';
 import { ListPage } from '../../components/ListPage';
 import { PictureLabel } from '../../components/PictureLabel';
 import { RecordLink } from '../../components/RecordLink';
-import { Tag } from '../../components/Tag';
+import { VisibilityTag } from '../../components/Tag';
 import { COURSE_CHOICES } from './choices';
 
 const Column = DataTable.Col<OfficeRecipe>;
@@ -50,9 +50,7 @@ export function RecipeList(): ReactNode {
         />
         <Column
           label="Status"
-          render={recipe =>
-            recipe.isArchived ? <Tag label="Archived" /> : <Tag label="In the app" tint="produce" />
-          }
+          render={recipe => <VisibilityTag isArchived={recipe.isArchived} />}
         />
       </DataTable>
     </ListPage>
