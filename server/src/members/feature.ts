@@ -10,7 +10,9 @@ export const membersFeature: Feature = {
     router.handle(memberRoutes.getAccount, ({ caller }) => getMember(db, caller.memberId));
 
     router.handle(memberRoutes.updateAccount, async ({ caller, body }) => {
-      await updateMember(db, caller.memberId, body);
+      await db
+        .transaction()
+        .execute(transaction => updateMember(transaction, caller.memberId, body));
       return getMember(db, caller.memberId);
     });
   },

@@ -83,23 +83,21 @@ async function lockListedStore(transaction: Database, storeId: string): Promise<
 }
 
 export async function updateMember(
-  db: Database,
+  transaction: Database,
   memberId: string,
   update: MemberUpdate,
 ): Promise<void> {
   if (Object.keys(update).length === 0) {
     return;
   }
-  await db.transaction().execute(async transaction => {
-    if (update.favouriteStoreId) {
-      await lockListedStore(transaction, update.favouriteStoreId);
-    }
-    await transaction
-      .updateTable('member')
-      .set({ ...update, postcode: update.postcode === '' ? null : update.postcode })
-      .where('id', '=', memberId)
-      .execute();
-  });
+  if (update.favouriteStoreId) {
+    await lockListedStore(transaction, update.favouriteStoreId);
+  }
+  await transaction
+    .updateTable('member')
+    .set({ ...update, postcode: update.postcode === '' ? null : update.postcode })
+    .where('id', '=', memberId)
+    .execute();
 }
 
 export async function clearFavouriteStore(transaction: Database, storeId: string): Promise<void> {
