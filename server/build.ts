@@ -8,7 +8,11 @@ const externalPackages = Object.keys(manifest.dependencies).filter(
 );
 
 await build({
-  entryPoints: { main: 'src/main.ts', importWorker: 'src/imports/importWorker.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    importWorker: 'src/imports/importWorker.ts',
+    pdfWorker: 'src/receipts/pdfWorker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

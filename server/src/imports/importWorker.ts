@@ -8,7 +8,7 @@ import type { Settings } from '../platform/settings';
 import { applyImport, type ImportRequest, previewImport } from './imports';
 import { createImportTemplate } from './templates';
 
-// The entry point of the child process that importPool starts. Each export is a task.
+// Runs in a child process of `createWorkerPool`. Each export is a task.
 
 const MAX_REPORTED_ROW_COUNT = 500;
 

@@ -3,17 +3,22 @@ import { receiptRoutes } from '@punnet/domain/receipts';
 import { getChainDate } from '../chain/chainDate';
 import type { Feature } from '../platform/feature';
 import { createNotFoundError } from '../platform/http/httpError';
+import { createWorkerPool } from '../platform/workerPool';
 import { listRecentPerishables, saveUsageState } from './boughtProducts';
 import { exportReceipts } from './exportReceipts';
+import type * as pdfWorker from './pdfWorker';
 import { listProductPurchases } from './purchases';
 import { getReceipt } from './receiptDetail';
-import { renderReceiptPdf } from './receiptPdf';
 import { findLatestReceipt, getReceiptPage } from './receiptSummaries';
 import { listMonthlySpending } from './spending';
 
+const PDF_WORKER_URL = new URL('pdfWorker', import.meta.url);
+
 export const receiptsFeature: Feature = {
   registerRoutes(router, context) {
-    const { db, settings } = context;
+    const { db, settings, logger } = context;
+    const pdfPool = createWorkerPool<typeof pdfWorker>(PDF_WORKER_URL, logger);
+    router.http.addHook('onClose', pdfPool.close);
 
     router.handle(receiptRoutes.listReceipts, ({ caller, query }) =>
       getReceiptPage(context, caller.memberId, query),
@@ -27,9 +32,10 @@ export const receiptsFeature: Feature = {
       getReceipt(db, caller.memberId, params.id),
     );
 
-    router.handle(receiptRoutes.getReceiptPdf, async ({ caller, params }) =>
-      renderReceiptPdf(await getReceipt(db, caller.memberId, params.id), settings.chain),
-    );
+    router.handle(receiptRoutes.getReceiptPdf, async ({ caller, params }) => {
+      const receipt = await getReceipt(db, caller.memberId, params.id);
+      return pdfPool.runTask('renderReceiptPdf', { receipt, chain: settings.chain });
+    });
 
     router.handle(receiptRoutes.setUsageState, async ({ caller, params, body }) => {
       const { id: receiptId, productId } = params;

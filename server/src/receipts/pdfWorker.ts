@@ -21,6 +21,11 @@ const VALUE_COLUMN_WIDTH = 150;
 /** A receipt line starts a new page when less height than this is left. */
 const MIN_LINE_HEIGHT = 44;
 
+interface PdfTask {
+  receipt: Receipt;
+  chain: ChainSettings;
+}
+
 interface Row {
   text: string;
   /** Aligned to the right margin. */
@@ -75,7 +80,7 @@ function writeLine(pdf: PDFKit.PDFDocument, line: ReceiptLine, currency: string)
   pdf.y += spacing.sm;
 }
 
-export function renderReceiptPdf(receipt: Receipt, chain: ChainSettings): Promise<Buffer> {
+export function renderReceiptPdf({ receipt, chain }: PdfTask): Promise<Buffer> {
   const { currency, companyName } = chain;
   const title = `Receipt ${receipt.reference}`;
   const time = formatInstant(receipt.purchasedAt, 'dayMonthYearTime', receipt.timeZone);
