@@ -4,7 +4,7 @@ import { systemClock } from './platform/clock';
 import { connectDatabase } from './platform/database/connection';
 import { migrateDatabase } from './platform/database/migrate';
 import { startListening } from './platform/http/httpServer';
-import { createLogger } from './platform/logger';
+import { createBufferedOutput, createLogger } from './platform/logger';
 import { createSmtpMailer } from './platform/mail/smtpMailer';
 import { serveMetrics } from './platform/metrics';
 import { runCommand } from './platform/operatorError';
@@ -23,7 +23,7 @@ await runCommand(async () => {
   await migrationDb.destroy();
 
   const db = await connectDatabase(databaseUrl, databasePoolSize, statementTimeoutMs);
-  const logger = createLogger(settings.logLevel);
+  const logger = createLogger(settings.logLevel, createBufferedOutput());
   const mailer = createSmtpMailer(settings.smtpUrl, settings.mailFrom);
   const server = await createServer({ settings, db, mailer, clock: systemClock, logger });
   if (settings.metricsPort !== undefined) {

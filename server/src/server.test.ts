@@ -23,9 +23,15 @@ it('serves and documents exactly the routes of the route table', async () => {
   );
 });
 
-it.each(['/health', '/card', '/no-such-path'])('sends security headers with %s', async path => {
+it.each([
+  ['/health', "default-src 'none'"],
+  ['/card', "default-src 'none'"],
+  ['/docs', "default-src 'self'"],
+  ['/no-such-path', "default-src 'self'"],
+])('sends security headers with %s', async (path, expectedPolicy) => {
   expect((await server.http.inject(path)).headers).toMatchObject({
-    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'content-security-policy': expect.stringContaining(expectedPolicy),
+    'strict-transport-security': 'max-age=31536000; includeSubDomains',
     'x-content-type-options': 'nosniff',
   });
 });

@@ -20,7 +20,12 @@ export function isTimeZone(name: string): boolean {
 
 /** The calendar date, as `YYYY-MM-DD`, at `instant` in `timeZone`. */
 export function getLocalDate(instant: Instant, timeZone: string): string {
-  return moment.tz(instant, timeZone).format(DATE_FORMAT);
+  // Called for each request and each list row, so it builds no moment object.
+  const epochMs = new Date(instant).getTime();
+  const minutesWestOfUtc = moment.tz.zone(timeZone)?.utcOffset(epochMs) ?? 0;
+  return new Date(epochMs - minutesWestOfUtc * MINUTE_MS)
+    .toISOString()
+    .slice(0, DATE_FORMAT.length);
 }
 
 /** The instant at which clocks in `timeZone` show `time` (`HH:mm`) on `date`. */

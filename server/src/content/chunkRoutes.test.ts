@@ -1,3 +1,6 @@
+import { gunzipSync } from 'node:zlib';
+
+import { buildPath } from '@punnet/domain/api';
 import { STALE_MANIFEST } from '@punnet/domain/chunks';
 import { productRoutes } from '@punnet/domain/products';
 import { recipeRoutes } from '@punnet/domain/recipes';
@@ -34,6 +37,22 @@ it('serves in chunks what the list route serves', async () => {
 
   expect(body.items).toHaveLength(2);
   expect(await downloadItems(productRoutes)).toEqual(body.items);
+});
+
+it.each([
+  ['gzip, deflate, br', 'gzip', gunzipSync],
+  ['gzip;q=0', undefined, bytes => bytes],
+])('encodes a chunk for a client that accepts "%s"', async (accepted, expectedEncoding, decode) => {
+  await createTestProduct(server, { name: 'Pears' });
+  const [hash] = await listChunkHashes(productRoutes);
+
+  const { headers, rawPayload } = await server.http.inject({
+    url: buildPath(productRoutes.getChunk, { hash }),
+    headers: { 'accept-encoding': accepted },
+  });
+
+  expect(headers['content-encoding']).toBe(expectedEncoding);
+  expect(JSON.parse(decode(rawPayload)).items).toMatchObject([{ name: 'Pears' }]);
 });
 
 it('does not reload unchanged products', async () => {

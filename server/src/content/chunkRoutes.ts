@@ -5,7 +5,8 @@ import { CHUNK_HASH_LENGTH, type ChunkRoutes, STALE_MANIFEST } from '@punnet/dom
 
 import type { ServerContext } from '../platform/context';
 import { HttpError } from '../platform/http/httpError';
-import { type Router, SerializedResponse } from '../platform/http/router';
+import type { Router } from '../platform/http/router';
+import { SerializedResponse } from '../platform/http/serializedResponse';
 import { splitIntoChunks } from './chunks';
 import { getOrLoadContent } from './contentRevision';
 

@@ -13,7 +13,7 @@ import once from 'lodash/once.js';
 import { readContentRevision } from '../content/contentRevision';
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
-import { SerializedResponse } from '../platform/http/router';
+import { SerializedResponse } from '../platform/http/serializedResponse';
 import { mapProductSummary, PRODUCT_SUMMARY_COLUMNS } from '../products/productSummary';
 
 export interface ScheduledOffer extends Offer {

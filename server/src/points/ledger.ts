@@ -22,11 +22,12 @@ async function appendEntries(
     return;
   }
   await transaction
-    .updateTable('card')
-    .set(eb => ({ points: eb('points', '+', sumBy(entries, 'points')) }))
-    .where('id', '=', cardId)
-    .execute();
-  await transaction
+    .with('updatedCard', query =>
+      query
+        .updateTable('card')
+        .set(eb => ({ points: eb('points', '+', sumBy(entries, 'points')) }))
+        .where('id', '=', cardId),
+    )
     .insertInto('pointsEntry')
     .values(entries.map(entry => ({ ...entry, cardId, createdAt: now })))
     .execute();

@@ -3,7 +3,7 @@ import { filterProducts, productRoutes } from '@punnet/domain/products';
 import { registerChunkRoutes } from '../content/chunkRoutes';
 import { getOrLoadContent } from '../content/contentRevision';
 import type { Feature } from '../platform/feature';
-import { SerializedResponse } from '../platform/http/router';
+import { SerializedResponse } from '../platform/http/serializedResponse';
 import { addFavourite, listFavourites, removeFavourite } from './favourites';
 import { getProduct, listProducts } from './products';
 

@@ -3,7 +3,7 @@ import { filterRecipes, recipeRoutes } from '@punnet/domain/recipes';
 import { registerChunkRoutes } from '../content/chunkRoutes';
 import { getOrLoadContent } from '../content/contentRevision';
 import type { Feature } from '../platform/feature';
-import { SerializedResponse } from '../platform/http/router';
+import { SerializedResponse } from '../platform/http/serializedResponse';
 import { getRecipe, listRecipes } from './recipes';
 
 export const recipesFeature: Feature = {

@@ -9,13 +9,13 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import { z } from 'zod';
 
 import type { ServerDependencies } from '../context';
 import { getErrorCode, OperatorError } from '../operatorError';
 import { sendErrorResponse } from './errorHandler';
 import { createNotFoundError, HttpError } from './httpError';
+import { addSecurityHeaders } from './securityHeaders';
 
 const DEFAULT_BODY_LIMIT_BYTES = 64 * 1024;
 /** The time allowed for receiving a request, which may be a video upload. */
@@ -29,17 +29,6 @@ function acceptEmptyJsonBodies(http: FastifyInstance): void {
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
-}
-
-// @fastify/helmet would build this middleware again for every request.
-function addSecurityHeaders(http: FastifyInstance): void {
-  const setSecurityHeaders = helmet({
-    // Upgrading would break pages served over plain HTTP on a local network.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
-  http.addHook('onRequest', (request, reply, done) => {
-    setSecurityHeaders(request.raw, reply.raw, () => done());
-  });
 }
 
 async function registerApiDocs(http: FastifyInstance): Promise<void> {

@@ -15,18 +15,7 @@ import type {
 import pickBy from 'lodash/pickBy.js';
 
 import type { Authenticators, CallerByAccess } from './callers';
-
-/** A response that is validated and encoded once, to be cached and sent many times. */
-export class SerializedResponse<R extends Route> {
-  readonly json: Buffer;
-
-  constructor(
-    readonly route: R,
-    response: RouteResponse<R>,
-  ) {
-    this.json = Buffer.from(JSON.stringify(route.response.parse(response)));
-  }
-}
+import { SerializedResponse } from './serializedResponse';
 
 export type HandlerInput<R extends Route> = ParsedRouteInput<R> & {
   caller: CallerByAccess[R['access']];
@@ -98,11 +87,12 @@ function createScopedRouter(http: FastifyInstance, authenticators: Authenticator
       const result = await handler(input as unknown as HandlerInput<R>);
 
       void reply.type(route.responseType ?? 'application/json; charset=utf-8');
-      return result instanceof SerializedResponse ? result.json : result;
+      return result instanceof SerializedResponse ? result.encodeBody(reply) : result;
     }
 
     http.route({
       ...options,
+      config: { ...options.config, isJsonOnly: !route.responseType },
       method: route.method,
       url: route.path,
       bodyLimit: route.bodyLimitBytes,
