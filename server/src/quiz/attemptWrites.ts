@@ -8,6 +8,7 @@ import {
   type QuizAttempt,
 } from '@punnet/domain/quiz';
 
+import { enterDraw } from '../draws/entryWrites';
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import { HttpError } from '../platform/http/httpError';
