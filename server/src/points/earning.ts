@@ -33,16 +33,10 @@ export function buildEarningCte(
     )`;
 }
 
-/** CTEs that apply `earning` to the card and the ledger, for each row of the CTE `new_receipt`. */
-export const RECORD_EARNING_CTES = sql`
-  updated_card as (
-    update card set points = earning.new_balance, carried_cents = earning.carried_cents
+/** The input of `buildLedgerCtes`: the `earning` of each row of the CTE `new_receipt`. */
+export const RECEIPT_POINTS_CHANGE_CTE = sql`
+  points_change as (
+    select card_id, member_id, 'receipt'::points_entry_kind as kind, points_earned as points,
+      receipt_id, null as note, new_balance, carried_cents
     from earning join new_receipt on new_receipt.id = earning.receipt_id
-    where card.id = earning.card_id
-  ),
-  new_entry as (
-    insert into points_entry (card_id, kind, points, receipt_id, created_at)
-    select earning.card_id, 'receipt', earning.points_earned, new_receipt.id, new_receipt.received_at
-    from earning join new_receipt on new_receipt.id = earning.receipt_id
-    where earning.points_earned <> 0
   )`;

@@ -1,77 +1,92 @@
-import { getLocalDate } from '@punnet/domain/calendar';
-import type { PointsEntry } from '@punnet/domain/points';
-import sumBy from 'lodash/sumBy.js';
+import { type RawBuilder, sql } from 'kysely';
 
+import { getChainDate } from '../chain/chainDate';
 import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
-import { grantPointsVouchers, withdrawPointsVouchers } from '../rewards/pointsVouchers';
+import { buildRewardInsert } from '../rewards/bulkGrants';
+import { buildPointsVoucher, withdrawPointsVouchers } from '../rewards/pointsVouchers';
 
 type LedgerContext = Pick<ServerContext, 'clock' | 'settings'>;
 
-interface NewEntry extends Pick<PointsEntry, 'kind' | 'points'> {
+interface NewEntry {
+  cardId: string;
+  kind: 'adjustment' | 'withdrawal';
+  points: number;
   note: string;
 }
 
-async function appendEntries(
-  transaction: Database,
-  cardId: string,
-  entries: NewEntry[],
-  now: Date,
-): Promise<void> {
-  if (entries.length === 0) {
-    return;
-  }
-  await transaction
-    .with('updatedCard', query =>
-      query
-        .updateTable('card')
-        .set(eb => ({ points: eb('points', '+', sumBy(entries, 'points')) }))
-        .where('id', '=', cardId),
-    )
-    .insertInto('pointsEntry')
-    .values(entries.map(entry => ({ ...entry, cardId, createdAt: now })))
-    .execute();
+/**
+ * CTEs that apply each row of the CTE `points_change` to its locked card and to the ledger, and
+ * turn a full balance into vouchers. `points_change` has at most one row for a card, with the
+ * columns card_id, member_id, kind, points, receipt_id, note, new_balance and carried_cents.
+ */
+export function buildLedgerCtes({
+  clock,
+  settings: { chain },
+}: LedgerContext): RawBuilder<unknown> {
+  const now = clock.now();
+  const voucher = buildPointsVoucher(chain, now);
+  const voucherCost = sql.lit(chain.pointsPerVoucher);
+  return sql`
+    due_voucher as (
+      select card_id, member_id from points_change, generate_series(1, new_balance / ${voucherCost})
+    ),
+    new_vouchers as (${buildRewardInsert(voucher, sql`due_voucher`)}),
+    updated_card as (
+      update card
+      set points = case when new_balance < 0 then new_balance else new_balance % ${voucherCost} end,
+        carried_cents = points_change.carried_cents
+      from points_change where card.id = points_change.card_id
+    ),
+    new_entries as (
+      insert into points_entry (card_id, kind, points, receipt_id, note, created_at)
+      select *, ${now} from (
+        select card_id, kind, points, receipt_id, note from points_change where points <> 0
+        union all
+        select card_id, 'voucher', -${voucherCost}, null, ${voucher.title} from due_voucher
+      ) as entry
+    )`;
 }
 
-/**
- * Covers a negative balance by withdrawing unspent vouchers, and turns a full one into vouchers.
- * `transaction` must hold the card's lock.
- */
-export async function settleBalance(
-  { clock, settings: { chain } }: LedgerContext,
+async function appendEntry(
+  context: LedgerContext,
+  transaction: Database,
+  { cardId, kind, points, note }: NewEntry,
+): Promise<void> {
+  await sql`
+    with points_change as (
+      select id as card_id, member_id, ${kind}::points_entry_kind as kind,
+        ${points}::integer as points, null::uuid as receipt_id, ${note}::text as note,
+        points + ${points} as new_balance, carried_cents
+      from card where id = ${cardId}
+      for no key update
+    ),
+    ${buildLedgerCtes(context)}
+    select
+  `.execute(transaction);
+}
+
+/** Withdraws unspent vouchers for a negative balance. `transaction` must hold the card's lock. */
+export async function coverDebt(
+  context: LedgerContext,
   transaction: Database,
   cardId: string,
 ): Promise<void> {
-  const now = clock.now();
   const { memberId, points } = await transaction
     .selectFrom('card')
     .select(['memberId', 'points'])
     .where('id', '=', cardId)
     .executeTakeFirstOrThrow();
-
-  const entries: NewEntry[] = [];
-  if (points < 0) {
-    const debt = { memberId, debtPoints: -points };
-    const vouchers = await withdrawPointsVouchers(
-      transaction,
-      debt,
-      getLocalDate(now, chain.timeZone),
-    );
-    for (const { title, pointsCost } of vouchers) {
-      entries.push({ kind: 'withdrawal', points: pointsCost, note: title });
-    }
+  if (points >= 0) {
+    return;
   }
 
-  // A withdrawn voucher may have cost more points than `chain.pointsPerVoucher` is now.
-  const balance = points + sumBy(entries, 'points');
-  if (balance >= chain.pointsPerVoucher) {
-    const voucherCount = Math.floor(balance / chain.pointsPerVoucher);
-    const vouchers = await grantPointsVouchers(transaction, { memberId, voucherCount }, chain, now);
-    for (const { title, pointsCost } of vouchers) {
-      entries.push({ kind: 'voucher', points: -pointsCost, note: title });
-    }
+  const today = getChainDate(context);
+  const debt = { memberId, debtPoints: -points };
+  for (const { title, pointsCost } of await withdrawPointsVouchers(transaction, debt, today)) {
+    const entry: NewEntry = { cardId, kind: 'withdrawal', points: pointsCost, note: title };
+    await appendEntry(context, transaction, entry);
   }
-  await appendEntries(transaction, cardId, entries, now);
 }
 
 /** Adds or removes points. The member reads `reason` in their history. */
@@ -80,7 +95,6 @@ export async function adjustPoints(
   transaction: Database,
   { cardId, points, reason }: { cardId: string; points: number; reason: string },
 ): Promise<void> {
-  const entry: NewEntry = { kind: 'adjustment', points, note: reason };
-  await appendEntries(transaction, cardId, [entry], context.clock.now());
-  await settleBalance(context, transaction, cardId);
+  await appendEntry(context, transaction, { cardId, kind: 'adjustment', points, note: reason });
+  await coverDebt(context, transaction, cardId);
 }

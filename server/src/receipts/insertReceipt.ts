@@ -1,4 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { getGoodsCents, getLineSavedCents } from '@punnet/domain/receipts';
 import { normalizeSearchText } from '@punnet/domain/search';
@@ -6,11 +6,13 @@ import type { TillLine, TillReceipt } from '@punnet/domain/till';
 import { sql } from 'kysely';
 import map from 'lodash/map.js';
 import sumBy from 'lodash/sumBy.js';
+import { v7 as createTimeOrderedUuid } from 'uuid';
 
 import type { ServerContext } from '../platform/context';
 import { buildBatchArray } from '../platform/database/batchedQuery';
 import type { Database } from '../platform/database/connection';
-import { buildEarningCte, RECORD_EARNING_CTES } from '../points/earning';
+import { buildEarningCte, RECEIPT_POINTS_CHANGE_CTE } from '../points/earning';
+import { buildLedgerCtes } from '../points/ledger';
 
 export interface NewReceipt extends Omit<TillReceipt, 'lines' | 'purchasedAt'> {
   id: string;
@@ -52,7 +54,8 @@ export function buildNewReceipt(storeId: string, { lines, ...header }: TillRecei
   const content = [header.cardNumber, purchasedAt.getTime(), header.totalCents, linesJson].join();
   return {
     ...header,
-    id: randomUUID(),
+    // Ordered by time, so that new rows share the last pages of the indexes on this id.
+    id: createTimeOrderedUuid(),
     storeId,
     purchasedAt,
     goodsCents: getGoodsCents(lines),
@@ -80,15 +83,15 @@ function buildReceiptRow(receipt: NewReceipt): object {
 /**
  * Stores receipts, their lines and their points in one statement. It leaves a receipt out, with an
  * undefined result, if its reference exists, or its card is unusable or has another of `receipts`.
- * Unless `willSettle`, it also leaves out one whose card is locked or would need settling.
+ * Unless `willCoverDebt`, it also leaves out one whose card is locked or would be in debt.
  */
 export async function insertReceipts(
-  { clock, settings }: ServerContext,
+  context: ServerContext,
   db: Database,
   receipts: readonly NewReceipt[],
-  { willSettle }: { willSettle: boolean },
+  { willCoverDebt }: { willCoverDebt: boolean },
 ): Promise<(InsertedReceipt | undefined)[]> {
-  const { centsPerPoint, pointsPerVoucher } = settings.chain;
+  const { clock, settings } = context;
   const receiptRows = buildBatchArray(receipts.map(buildReceiptRow), 'json');
   const cardNumbers = buildBatchArray(map(receipts, 'cardNumber'), 'text');
   const lines = buildBatchArray(map(receipts, 'linesJson'), 'json');
@@ -99,18 +102,18 @@ export async function insertReceipts(
       from unnest(${receiptRows}, ${cardNumbers}, ${lines}) as input (receipt_row, card_number, lines),
         json_populate_record(null::receipt, receipt_row) as receipt
     ),
-    ${buildEarningCte(centsPerPoint, { skipsLockedCards: !willSettle })},
+    ${buildEarningCte(settings.chain.centsPerPoint, { skipsLockedCards: !willCoverDebt })},
     new_receipt as (
       insert into receipt (id, member_id, points_earned, store_id, reference, content_hash,
         purchased_at, received_at, total_cents, goods_cents, saved_cents, item_count)
       select id, earning.member_id, earning.points_earned, store_id, reference, content_hash,
         purchased_at, ${clock.now()}, total_cents, goods_cents, saved_cents, item_count
       from sale join earning on earning.receipt_id = sale.id
-      where ${willSettle} or (new_balance >= 0 and new_balance < ${pointsPerVoucher})
+      where ${willCoverDebt} or new_balance >= 0
       -- Concurrent statements that share references cannot deadlock in this order.
       order by store_id, reference
       on conflict (store_id, reference) do nothing
-      returning id, received_at
+      returning id
     ),
     new_lines as (
       insert into receipt_line (receipt_id, position, kind, qty, unit_cents, saved_cents,
@@ -119,8 +122,9 @@ export async function insertReceipts(
         amount_cents, unit, code, label, search_label
       from new_receipt join sale using (id), json_populate_recordset(null::receipt_line, lines) line
     ),
-    ${RECORD_EARNING_CTES}
-    select id, card_id, points_earned from new_receipt join earning on earning.receipt_id = id
+    ${RECEIPT_POINTS_CHANGE_CTE},
+    ${buildLedgerCtes(context)}
+    select receipt_id as id, card_id, points as points_earned from points_change
   `.execute(db);
   return receipts.map(({ id }) => rows.find(row => row.id === id));
 }

@@ -10,7 +10,7 @@ import type { ServerContext } from '../platform/context';
 import { createBatchedQuery } from '../platform/database/batchedQuery';
 import type { Database } from '../platform/database/connection';
 import { HttpError } from '../platform/http/httpError';
-import { settleBalance } from '../points/ledger';
+import { coverDebt } from '../points/ledger';
 import {
   buildNewReceipt,
   type InsertedReceipt,
@@ -70,14 +70,16 @@ async function findOriginal(db: Database, receipt: NewReceipt): Promise<PostedRe
   return original && { ...original, isRepeat: true };
 }
 
-function insertAndSettle(
+function insertInTransaction(
   context: ServerContext,
   receipt: NewReceipt,
 ): Promise<InsertedReceipt | undefined> {
   return context.db.transaction().execute(async transaction => {
-    const [inserted] = await insertReceipts(context, transaction, [receipt], { willSettle: true });
+    const [inserted] = await insertReceipts(context, transaction, [receipt], {
+      willCoverDebt: true,
+    });
     if (inserted) {
-      await settleBalance(context, transaction, inserted.cardId);
+      await coverDebt(context, transaction, inserted.cardId);
     }
     return inserted;
   });
@@ -89,12 +91,12 @@ export function createReceiptHandler(
 ): (storeId: string, tillReceipt: TillReceipt) => Promise<PostedReceipt> {
   const { db, clock } = context;
   const insertInBatch = createBatchedQuery((receipts: readonly NewReceipt[]) =>
-    insertReceipts(context, db, receipts, { willSettle: false }),
+    insertReceipts(context, db, receipts, { willCoverDebt: false }),
   );
 
   /** Most receipts share a statement. One that it leaves out takes a transaction of its own. */
   async function storeReceipt(receipt: NewReceipt): Promise<InsertedReceipt | undefined> {
-    return (await insertInBatch(receipt)) ?? insertAndSettle(context, receipt);
+    return (await insertInBatch(receipt)) ?? insertInTransaction(context, receipt);
   }
 
   return async (storeId, tillReceipt) => {

@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../platform/database/connection';
 import type { NewReward } from './rewards';
 
-type SharedReward = Pick<
+export type SharedReward = Pick<
   Required<NewReward>,
   | 'title'
   | 'kind'
@@ -13,7 +13,22 @@ type SharedReward = Pick<
   | 'imageKey'
   | 'expiresOn'
   | 'createdAt'
->;
+> &
+  Pick<NewReward, 'pointsCost'>;
+
+/** A statement that gives `reward` once for each row of `members`, which has a member_id column. */
+export function buildRewardInsert(
+  reward: SharedReward,
+  members: RawBuilder<unknown>,
+): RawBuilder<unknown> {
+  return sql`
+    insert into reward (member_id, title, kind, source, value_cents, is_automatic, image_key,
+      points_cost, expires_on, created_at)
+    select member_id, ${reward.title}, ${reward.kind}, ${reward.source}, ${reward.valueCents},
+      ${reward.isAutomatic}, ${reward.imageKey}, ${reward.pointsCost ?? null}, ${reward.expiresOn},
+      ${reward.createdAt}
+    from ${members}`;
+}
 
 /** Gives each member the same reward, in one statement. */
 export async function grantRewardToMembers(
@@ -21,11 +36,6 @@ export async function grantRewardToMembers(
   memberIds: string[],
   reward: SharedReward,
 ): Promise<void> {
-  await sql`
-    insert into reward (member_id, title, kind, source, value_cents, is_automatic, image_key,
-      expires_on, created_at)
-    select member_id, ${reward.title}, ${reward.kind}, ${reward.source}, ${reward.valueCents},
-      ${reward.isAutomatic}, ${reward.imageKey}, ${reward.expiresOn}, ${reward.createdAt}
-    from unnest(${memberIds}::uuid[]) as member_id
-  `.execute(transaction);
+  const members = sql`unnest(${memberIds}::uuid[]) as member_id`;
+  await buildRewardInsert(reward, members).execute(transaction);
 }

@@ -2,44 +2,27 @@ import { addDays, getLocalDate } from '@punnet/domain/calendar';
 import type { ChainSettings } from '@punnet/domain/chain';
 import { formatFaceValue } from '@punnet/domain/points';
 import { type NotNull, sql } from 'kysely';
-import times from 'lodash/times.js';
 
 import type { Database } from '../platform/database/connection';
-import type { NewReward } from './rewards';
+import type { SharedReward } from './bulkGrants';
 
 interface PointsVoucher {
   title: string;
   pointsCost: number;
 }
 
-interface VoucherBatch {
-  memberId: string;
-  voucherCount: number;
-}
-
-export function grantPointsVouchers(
-  transaction: Database,
-  { memberId, voucherCount }: VoucherBatch,
-  chain: ChainSettings,
-  now: Date,
-): Promise<PointsVoucher[]> {
-  const voucher: NewReward = {
-    memberId,
+export function buildPointsVoucher(chain: ChainSettings, now: Date): SharedReward {
+  return {
     title: `${formatFaceValue(chain.voucherValueCents, chain.currency)} voucher`,
     kind: 'voucher',
     source: 'loyalty',
     valueCents: chain.voucherValueCents,
     pointsCost: chain.pointsPerVoucher,
     isAutomatic: true,
+    imageKey: null,
     expiresOn: addDays(getLocalDate(now, chain.timeZone), chain.voucherValidityDays),
     createdAt: now,
   };
-  return transaction
-    .insertInto('reward')
-    .values(times(voucherCount, () => voucher))
-    .returning(['title', 'pointsCost'])
-    .$narrowType<{ pointsCost: NotNull }>()
-    .execute();
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../platform/context';
-import { settleBalance } from '../points/ledger';
+import { coverDebt } from '../points/ledger';
 import { cancelRedemptions } from '../rewards/redemptions';
 
 /** Gives back a sale's rewards. A points voucher is withdrawn if its card has gone into debt. */
@@ -11,7 +11,7 @@ export async function cancelSale(
   await context.db.transaction().execute(async transaction => {
     const cardIds = await cancelRedemptions(transaction, storeId, reference);
     for (const cardId of cardIds) {
-      await settleBalance(context, transaction, cardId);
+      await coverDebt(context, transaction, cardId);
     }
   });
 }

@@ -33,25 +33,25 @@ it('starts a statement at once when none is running', async () => {
   expect(batches).toEqual([[1]]);
 });
 
-it('collects the inputs that arrive during a statement into the next one', async () => {
+it('collects the inputs that arrive during two statements into the next one', async () => {
   const { batches, runQuery } = createDoublingQuery(5);
 
-  for (const input of [1, 2, 3]) {
+  for (const input of [1, 2, 3, 4]) {
     runQuery(input);
     await vi.advanceTimersByTimeAsync(1);
   }
   await vi.runAllTimersAsync();
 
-  expect(batches).toEqual([[1], [2, 3]]);
+  expect(batches).toEqual([[1], [2], [3, 4]]);
 });
 
-it('waits at most MAX_BATCH_WAIT_MS for a slow statement', async () => {
+it('waits at most MAX_BATCH_WAIT_MS for slow statements', async () => {
   const { batches, runQuery } = createDoublingQuery(60_000);
-  runQuery(1);
-  await vi.advanceTimersByTimeAsync(1);
 
-  runQuery(2);
-  await vi.advanceTimersByTimeAsync(MAX_BATCH_WAIT_MS);
+  for (const input of [1, 2, 3]) {
+    runQuery(input);
+    await vi.advanceTimersByTimeAsync(MAX_BATCH_WAIT_MS);
+  }
 
-  expect(batches).toEqual([[1], [2]]);
+  expect(batches).toEqual([[1], [2], [3]]);
 });

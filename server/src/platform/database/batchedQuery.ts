@@ -3,29 +3,38 @@ import { type RawBuilder, sql } from 'kysely';
 import once from 'lodash/once.js';
 
 const MAX_BATCH_SIZE = 50;
-/** Bounds the delay that a slow statement causes to the batch after it. */
+/** Two, so that one batch executes while the other waits for its commit. */
+const MAX_RUNNING_BATCHES = 2;
+/** Bounds the delay that slow statements cause to the batch after them. */
 export const MAX_BATCH_WAIT_MS = 20;
 
 /**
- * Lets concurrent requests share a statement, because a round trip costs more than a row. A batch
- * collects inputs while the previous one runs, so an idle server adds no wait. `runBatch` returns
- * one result for each input, in order. Nothing is cached.
+ * Lets concurrent requests share a statement, because a round trip costs more than a row. Inputs
+ * collect while earlier batches run, so an idle server adds no wait.
+ * `runBatch` returns one result for each input, in order. Nothing is cached.
  */
 export function createBatchedQuery<Input, Result>(
   runBatch: (inputs: readonly Input[]) => Promise<Result[]>,
 ): (input: Input) => Promise<Result> {
-  let latestBatch: Promise<unknown> = Promise.resolve();
+  const runningBatches = new Set<Promise<unknown>>();
 
   function startBatch(inputs: readonly Input[]): Promise<Result[]> {
-    const batch = runBatch(inputs);
-    latestBatch = Promise.allSettled([batch]);
-    return batch;
+    const results = runBatch(inputs);
+    const batch: Promise<unknown> = Promise.allSettled([results]).then(() =>
+      runningBatches.delete(batch),
+    );
+    runningBatches.add(batch);
+    return results;
   }
 
   function scheduleBatch(dispatch: () => void): void {
+    if (runningBatches.size < MAX_RUNNING_BATCHES) {
+      setImmediate(dispatch);
+      return;
+    }
     const dispatchOnce = once(dispatch);
     const timeout = setTimeout(dispatchOnce, MAX_BATCH_WAIT_MS);
-    void latestBatch.then(() => {
+    void Promise.race(runningBatches).then(() => {
       clearTimeout(timeout);
       setImmediate(dispatchOnce);
     });
