@@ -51,6 +51,21 @@ test('offline changes survive a restart and reach the server', async ({ phone, s
   await expect(getListCheckbox(phone, 'Leeks')).toBeChecked();
 });
 
+test('a tap on a swiped row closes it without opening the editor', async ({
+  phone,
+  server,
+  page,
+}) => {
+  await launchWithItems(phone, server, ['Milk']);
+  await swipeListRow(phone, 'Milk');
+  await expect(phone.getButton('Delete Milk')).toBeVisible();
+
+  await phone.getButton('Edit Milk').click({ force: true });
+
+  await expect(phone.getButton('Delete Milk')).toBeHidden();
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeHidden();
+});
+
 test('a cold start shows the list before any hanging request times out', async ({
   phone,
   server,

@@ -12,7 +12,6 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useListStore } from '../../features/list/ListProvider';
-import { useDeleteItems } from '../../features/list/useDeleteItems';
 import { DiscountBadge } from '../../features/offers/DiscountBadge';
 import { createStyles } from '../../libs/theme';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -101,16 +100,8 @@ function LineControls({
 
 /** Props are compared by value, so that neither a tick nor a sync redraws the other rows. */
 export const LineRow = memo(function LineRow(props: LineRowProps): ReactNode {
-  const { t } = useTranslation();
-  const deleteItems = useDeleteItems();
-  const { id, text, items } = props.line;
-
   return (
-    <SwipeToDelete
-      lineId={id}
-      label={t('list.deleteLine', { name: text })}
-      onDelete={() => deleteItems(items)}
-    >
+    <SwipeToDelete line={props.line}>
       {isOpen => <LineControls {...props} isDisabled={isOpen} />}
     </SwipeToDelete>
   );

@@ -19,6 +19,9 @@ import { ListNotices } from './ListNotices';
 import { SectionHeading } from './SectionHeading';
 import { type ListEntry, useListEntries } from './useListEntries';
 
+/** FlashList fills the screen two rows a pass by default, and these rows are short. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 8 };
+
 function EmptyList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -86,6 +89,7 @@ export function ListLines({ scrollTargetId, onScrolled }: ListLinesProps): React
             />
           )
         }
+        overrideProps={FIRST_RENDER_OPTIONS}
         ListHeaderComponent={ListNotices}
         ListEmptyComponent={EmptyList}
         refreshControl={refreshControl}

@@ -1,67 +1,130 @@
-import { spacing } from '@punnet/brand/tokens';
-import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import type { ListLine } from '@punnet/domain/list';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useDeleteItems } from '../../features/list/useDeleteItems';
 import { createStyles } from '../../libs/theme';
+import { useChangeEffect } from '../../libs/useChangeEffect';
+
+const ACTIVATION_DISTANCE = 10;
+/** Fits the button's label at twice the text size. */
+const BUTTON_WIDTH = 112;
+/** A flick counts as the distance that it would cover in this time. */
+const FLICK_PROJECTION_SECONDS = 0.1;
+const SLIDE = { duration: 160 };
+
+function DeleteButton({ line }: { line: ListLine }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const deleteItems = useDeleteItems();
+  return (
+    <Touchable
+      label={t('list.deleteLine', { name: line.text })}
+      onPress={() => deleteItems(line.items)}
+      style={styles.button}
+    >
+      <Text variant="label" color="page">
+        {t('list.delete')}
+      </Text>
+    </Touchable>
+  );
+}
 
 interface SwipeToDeleteProps {
-  lineId: string;
-  label: string;
-  onDelete: () => void;
+  line: ListLine;
   /** An open row disables its controls, so that the touch that opens or closes it presses none. */
   children: (isOpen: boolean) => ReactNode;
 }
 
-export function SwipeToDelete({
-  lineId,
-  label,
-  onDelete,
-  children,
-}: SwipeToDeleteProps): ReactNode {
+/** The library's Swipeable sets up over twenty animation hooks, which is too slow for every row. */
+export function SwipeToDelete({ line, children }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [openLineId, setOpenLineId] = useState<string>();
-  const isOpen = openLineId === lineId;
+  const offsetX = useSharedValue(0);
+  const startOffsetX = useSharedValue(0);
+  const [isOpen, setIsOpen] = useState(false);
 
-  // A recycled row must not arrive open. `reset` skips the animation, and `close` restores taps.
-  useLayoutEffect(() => {
-    if (openLineId && openLineId !== lineId) {
-      swipeableRef.current?.reset();
-      swipeableRef.current?.close();
+  // A recycled row must not arrive open.
+  useChangeEffect(line.id, () => {
+    if (isOpen) {
+      offsetX.set(0);
+      setIsOpen(false);
     }
-  }, [openLineId, lineId]);
+  });
+
+  function closeRow(): void {
+    offsetX.set(
+      withTiming(0, SLIDE, isFinished => {
+        'worklet';
+        if (isFinished) {
+          scheduleOnRN(setIsOpen, false);
+        }
+      }),
+    );
+  }
+
+  const panGesture = usePanGesture({
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      startOffsetX.set(offsetX.get());
+      scheduleOnRN(setIsOpen, true);
+    },
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      offsetX.set(clamp(startOffsetX.get() + translationX, -BUTTON_WIDTH, 0));
+    },
+    onDeactivate: ({ velocityX }) => {
+      'worklet';
+      if (offsetX.get() + velocityX * FLICK_PROJECTION_SECONDS < -BUTTON_WIDTH / 2) {
+        offsetX.set(withTiming(-BUTTON_WIDTH, SLIDE));
+      } else {
+        scheduleOnRN(closeRow);
+      }
+    },
+  });
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      onSwipeableWillOpen={() => setOpenLineId(lineId)}
-      onSwipeableClose={() => setOpenLineId(undefined)}
-      childrenContainerStyle={styles.content}
-      renderRightActions={() => (
-        <Touchable
-          label={label}
-          aria-hidden={!isOpen}
-          disabled={!isOpen}
-          onPress={onDelete}
-          style={styles.action}
-        >
-          <Text variant="label" color="page">
-            {t('list.delete')}
-          </Text>
-        </Touchable>
-      )}
-    >
-      {children(isOpen)}
-    </Swipeable>
+    <View>
+      {isOpen && <DeleteButton line={line} />}
+      <GestureDetector gesture={panGesture} touchAction="pan-y">
+        <Animated.View style={[styles.content, slideStyle]}>
+          {children(isOpen)}
+          {isOpen && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={closeRow}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   content: { backgroundColor: colors.page },
-  action: { justifyContent: 'center', paddingHorizontal: spacing.lg, backgroundColor: colors.bad },
+  button: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: BUTTON_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.bad,
+  },
 }));
