@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastProvider } from './components/Toast';
 import { CardProvider } from './features/card/CardProvider';
 import { ListProvider } from './features/list/ListProvider';
-import { OfflineContentLoader } from './features/offline/OfflineContentLoader';
 import { RecipeTimersProvider } from './features/recipes/RecipeTimersProvider';
 import { createI18n } from './libs/translations/i18n';
 import { AppNavigation } from './navigation/AppNavigation';
@@ -37,7 +36,6 @@ export function App({ services }: { services: Services }): ReactNode {
                   <AppNavigation />
                 </RecipeTimersProvider>
               </ListProvider>
-              <OfflineContentLoader />
             </CardProvider>
           </ToastProvider>
         </RuntimeProvider>

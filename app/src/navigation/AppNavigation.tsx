@@ -6,7 +6,9 @@ import {
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 
+import { Deferred } from '../components/Deferred';
 import { usePushMessages } from '../features/notifications/usePushMessages';
+import { OfflineContentLoader } from '../features/offline/OfflineContentLoader';
 import type { RootStackParamList } from '../libs/routes';
 import { useTheme } from '../libs/theme';
 import { useRuntime } from '../services/runtime';
@@ -44,6 +46,9 @@ export function AppNavigation(): ReactNode {
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <RootStack initialRouteName={isFirstLaunch ? 'Onboarding' : 'Tabs'} />
+      <Deferred>
+        <OfflineContentLoader />
+      </Deferred>
     </NavigationContainer>
   );
 }
