@@ -85,7 +85,7 @@ beforeEach(async () => {
   phone = await createTestPhone();
   phone.device.setState({ network: 'offline' });
   await renderApp(phone);
-  await userEvent.press(screen.getByRole('tab', { name: 'List' }));
+  await userEvent.press(screen.getByRole('button', { name: 'List' }));
   fireEvent.changeText(screen.getByLabelText('Add an item'), 'Eggs');
   await userEvent.press(screen.getByRole('button', { name: 'Add' }));
   await advanceTime(SECOND_MS);

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { createStyles } from '../libs/theme';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TabTouchable } from './Touchable';
 
 interface FilterTabsProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -26,10 +26,9 @@ export function FilterTabs<Value>({ options, value, onChange }: FilterTabsProps<
         {options.map(option => {
           const isSelected = option.value === value;
           return (
-            <Touchable
+            <TabTouchable
               key={option.label}
-              role="tab"
-              aria-selected={isSelected}
+              isSelected={isSelected}
               label={option.label}
               onPress={() => onChange(option.value)}
               style={styles.tab}
@@ -38,7 +37,7 @@ export function FilterTabs<Value>({ options, value, onChange }: FilterTabsProps<
                 {option.label}
               </Text>
               {isSelected && <View style={styles.underline} />}
-            </Touchable>
+            </TabTouchable>
           );
         })}
       </ScrollView>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../libs/theme';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TabTouchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -24,10 +24,9 @@ export function SegmentedControl<Value extends string>({
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <TabTouchable
             key={option.label}
-            role="tab"
-            aria-selected={isSelected}
+            isSelected={isSelected}
             label={option.label}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
@@ -35,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             <Text variant="label" color={isSelected ? 'page' : 'muted'} numberOfLines={1}>
               {option.label}
             </Text>
-          </Touchable>
+          </TabTouchable>
         );
       })}
     </View>

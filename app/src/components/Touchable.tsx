@@ -1,6 +1,7 @@
 import { sizes } from '@punnet/brand/tokens';
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -27,6 +28,16 @@ export function Touchable({ label, onPress, style, ...props }: TouchableProps): 
       {...props}
     />
   );
+}
+
+/** iOS has no tab trait, and without the button trait VoiceOver reads a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export function TabTouchable({
+  isSelected,
+  ...props
+}: TouchableProps & { isSelected: boolean }): ReactNode {
+  return <Touchable role={TAB_ROLE} aria-selected={isSelected} {...props} />;
 }
 
 const styles = StyleSheet.create({

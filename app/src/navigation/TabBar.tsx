@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { TabTouchable } from '../components/Touchable';
 import type { TabParamList } from '../libs/routes';
 import { createStyles } from '../libs/theme';
 
@@ -35,13 +35,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
   const isCardTab = name === 'Card';
 
   return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
-      label={label}
-      onPress={onPress}
-      style={styles.tab}
-    >
+    <TabTouchable isSelected={isSelected} label={label} onPress={onPress} style={styles.tab}>
       <View style={[styles.iconFrame, isCardTab && styles.cardIconFrame]}>
         <Icon
           name={tabIcons[name][isSelected ? 'selected' : 'idle']}
@@ -52,7 +46,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
       <Text variant="tab" color={color} numberOfLines={1}>
         {label}
       </Text>
-    </Touchable>
+    </TabTouchable>
   );
 }
 

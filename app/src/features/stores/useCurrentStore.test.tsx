@@ -1,4 +1,5 @@
 import { createTestPhone, renderApp } from '@punnet/dev/testing';
+import { offerRoutes } from '@punnet/domain/offers';
 import { storeRoutes } from '@punnet/domain/stores';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -19,7 +20,7 @@ const store = {
 
 async function findOffersStoreButton(phone) {
   await renderApp(phone);
-  await userEvent.press(screen.getByRole('tab', { name: 'Offers' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Offers' }));
   return screen.findByRole('button', { name: /Change store$/ });
 }
 
@@ -30,6 +31,7 @@ it('uses the last nearest store when there is no position fix', async () => {
     places: [],
     isUnknownPlace: false,
   }));
+  phone.api.handle(offerRoutes.listOfferSchedule, () => ({ items: [] }));
   phone.device.setState({ locationPermission: 'granted' });
   await findOffersStoreButton(phone);
   screen.unmount();

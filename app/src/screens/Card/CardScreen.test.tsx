@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 async function openCard() {
   await renderApp(phone);
-  await userEvent.press(screen.getByRole('tab', { name: 'Card' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Card' }));
 }
 
 function getShownToken() {
@@ -41,7 +41,7 @@ it('shows the stored code without waiting for the network or the stored catalogu
 it('restores both on leaving the tab', async () => {
   await openCard();
 
-  await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Home' }));
 
   expect(phone.device.getState()).toMatchObject({
     isBrightnessMaximized: false,

@@ -29,6 +29,7 @@ it('confirms the deletion when its response was lost and the retry finds no sess
 });
 
 it('says that the account remains when the session had already ended', async () => {
+  phone.api.handle(privacyRoutes.deleteAccount, () => ({}));
   phone.api.sessionTokens.clear();
 
   await pressButton('Yes, delete it');

@@ -2,9 +2,8 @@ import ConfettiDrawing from '@punnet/brand/drawings/confetti.svg';
 import MixedCrateDrawing from '@punnet/brand/drawings/mixed-crate.svg';
 import { type GameSession, getGameAvailability } from '@punnet/domain/game';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -15,6 +14,7 @@ import { Footer } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { useGameStatus } from '../../features/game/useGameStatus';
 import { RewardTicket } from '../../features/rewards/RewardTicket';
+import { useAnnouncement } from '../../libs/useAnnouncement';
 import { GameHero } from './GameHero';
 import { PlayButton } from './PlayButton';
 import type { PlayMutation } from './usePlay';
@@ -39,9 +39,7 @@ export function GameResult({ session, hasPageFailed, play }: GameResultProps): R
       ? t('game.playsLeft', { count: status.playsLeft })
       : t(`game.unavailable.${availability}.title`);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <HeroScreen

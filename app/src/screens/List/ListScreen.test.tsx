@@ -11,7 +11,7 @@ beforeEach(async () => {
   phone = await createTestPhone();
   serverItems = addListHandlers(phone.api);
   await renderApp(phone);
-  await userEvent.press(screen.getByRole('tab', { name: 'List' }));
+  await userEvent.press(screen.getByRole('button', { name: 'List' }));
 });
 
 function pressButton(name) {
@@ -79,7 +79,7 @@ it('retries a failed sync from another tab', async () => {
   });
   await addItem('Eggs');
   await advanceTime(SECOND_MS);
-  await userEvent.press(screen.getByRole('tab', { name: 'Card' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Card' }));
 
   serverItems = addListHandlers(phone.api);
   await advanceTime(LIST_SYNC_INTERVAL_MS);

@@ -1,8 +1,8 @@
 import { radii, spacing } from '@punnet/brand/tokens';
 import { type ClosedQuestion, getVerdict, type OpenQuestion } from '@punnet/domain/quiz';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Panel } from '../../components/Panel';
@@ -10,15 +10,10 @@ import { Picture } from '../../components/Picture';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../libs/theme';
+import { useAnnouncement } from '../../libs/useAnnouncement';
 import { ScaleIn } from './ScaleIn';
 import { useIsCompactLayout } from './useIsCompactLayout';
 import { verdictStyles } from './verdicts';
-
-function useAnnouncement(message: string): void {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-}
 
 export function QuestionCard({ question }: { question: OpenQuestion }): ReactNode {
   const styles = useStyles();

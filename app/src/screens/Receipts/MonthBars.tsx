@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { TabTouchable } from '../../components/Touchable';
 import { createStyles } from '../../libs/theme';
 import { useChain } from '../../services/useChain';
 
@@ -32,10 +32,9 @@ export function MonthBars({ months, selectedMonth, onSelect }: MonthBarsProps): 
       {months.map(({ month, spentCents, savedCents }) => {
         const isSelected = month === selectedMonth;
         return (
-          <Touchable
+          <TabTouchable
             key={month}
-            role="tab"
-            aria-selected={isSelected}
+            isSelected={isSelected}
             label={t('receipts.spending.monthLabel', {
               month: formatDate(month, 'month'),
               spent: formatMoney(spentCents),
@@ -51,7 +50,7 @@ export function MonthBars({ months, selectedMonth, onSelect }: MonthBarsProps): 
             <Text variant="tab" color={isSelected ? 'ink' : 'muted'}>
               {formatDate(month, 'shortMonth')}
             </Text>
-          </Touchable>
+          </TabTouchable>
         );
       })}
     </View>

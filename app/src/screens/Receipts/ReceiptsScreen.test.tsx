@@ -53,7 +53,7 @@ async function pressButton(name) {
 
 async function openReceipts() {
   await renderApp(phone);
-  await userEvent.press(screen.getByRole('tab', { name: 'Card' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Card' }));
   await pressButton(/^Receipts/);
 }
 

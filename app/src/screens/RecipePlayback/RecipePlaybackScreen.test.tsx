@@ -42,7 +42,7 @@ beforeEach(async () => {
   phone.api.handle(recipeRoutes.getManifest, () => ({ chunkHashes: ['0123456789ab'] }));
   phone.api.handle(recipeRoutes.getChunk, () => ({ items: [recipe] }));
   await renderApp(phone);
-  await userEvent.press(screen.getByRole('tab', { name: 'Kitchen' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Kitchen' }));
   await pressButton(/^Plain rice/);
   await pressButton('Play');
 });

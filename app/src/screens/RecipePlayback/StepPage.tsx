@@ -1,11 +1,11 @@
 import { type Recipe, scaleIngredients, type Step } from '@punnet/domain/recipes';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { ScrollBody } from '../../components/Screen';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../libs/useAnnouncement';
 import { IngredientChips } from './IngredientChips';
 import { StepMedia } from './StepMedia';
 import { StepTimer } from './StepTimer';
@@ -26,9 +26,7 @@ export function StepPage({ recipe, step, servings }: StepPageProps): ReactNode {
   const stepIngredients = step.ingredientIndexes.flatMap(index => ingredients[index] ?? []);
 
   // A screen reader's focus stays on the Next button.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${heading}. ${step.text}`);
-  }, [heading, step.text]);
+  useAnnouncement(`${heading}. ${step.text}`);
 
   return (
     <ScrollBody>
