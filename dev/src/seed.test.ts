@@ -1,3 +1,4 @@
+import { SHARED_MEDIA_ENVIRONMENT } from '@punnet/server/test/sharedMedia';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
@@ -21,8 +22,7 @@ beforeEach(async () => {
 function runSeed() {
   return promisify(execFile)(process.execPath, ['--import', 'tsx', 'dev/src/seed.ts'], {
     cwd: resolveProjectPath(),
-    // The browser and fault tests reuse the pictures in this directory.
-    env: { DATABASE_URL: databaseUrl, MEDIA_DIR: '.cache/media' },
+    env: { DATABASE_URL: databaseUrl, ...SHARED_MEDIA_ENVIRONMENT },
   });
 }
 

@@ -47,10 +47,11 @@ async function hasNoPendingJobs(db: Database): Promise<boolean> {
 
 /** Starts a server on its own database for one test file. Each test begins with no rows. */
 export async function setUpTestServer(environment: Environment = {}): Promise<TestServer> {
+  const temporaryMediaDirectory = await mkdtemp(path.join(tmpdir(), 'punnet-media-'));
   const settings = parseSettings({
     ...TEST_ENVIRONMENT,
     DATABASE_URL: await createTemporaryDatabase(inject('templateDatabaseUrl')),
-    MEDIA_DIR: await mkdtemp(path.join(tmpdir(), 'punnet-media-')),
+    MEDIA_DIR: temporaryMediaDirectory,
     ...environment,
   });
   const db = await connectDatabase(settings.databaseUrl);
@@ -73,7 +74,7 @@ export async function setUpTestServer(environment: Environment = {}): Promise<Te
     await server.close();
     await db.destroy();
     await dropDatabase(settings.databaseUrl);
-    await rm(settings.mediaDirectory, { recursive: true });
+    await rm(temporaryMediaDirectory, { recursive: true });
   });
 
   async function waitForJobs(): Promise<void> {

@@ -1,6 +1,3 @@
-import { productRoutes } from '@punnet/domain/products';
-import { cp } from 'node:fs/promises';
-
 import { DEMO_MEMBER_EMAIL } from '@punnet/dev/demo/demoIds';
 import { loadDemoAccounts, loadDemoContent } from '@punnet/dev/demo/loadDemo';
 import { errorResponseSchema } from '@punnet/domain/api';
@@ -9,7 +6,7 @@ import { routeTable } from '@punnet/domain/routeTable';
 import { createSession } from '@punnet/server/auth/sessions';
 import { findMemberIdByEmail } from '@punnet/server/members/members';
 import { createTestMember, createTestTill } from '@punnet/server/test/factories';
-import { createTestReward, scanTestCard } from '@punnet/server/test/saleFactories';
+import { SHARED_MEDIA_ENVIRONMENT } from '@punnet/server/test/sharedMedia';
 import { createTestStaff } from '@punnet/server/test/staffFactories';
 import { createTestClient } from '@punnet/server/test/testClient';
 import { setUpTestServer } from '@punnet/server/test/testServer';
@@ -23,14 +20,17 @@ import uniqueId from 'lodash/uniqueId.js';
 import { expect, it } from 'vitest';
 import { z } from 'zod';
 
-import { createTestSettings } from '../support/testSettings';
 import { listMutations, serializeBody } from './mutations';
+import { createRequestFactories } from './requestFactories';
 import { generateSample, getInputSchema, SEED, selectIdsByTable } from './sampleInputs';
 
 /** Every mutation that a schema accepts is sent, and this many of those it rejects. */
 const REJECTED_SAMPLES_PER_FIELD = 6;
 
-const server = await setUpTestServer({ SIGN_IN_REQUESTS_PER_IP_PER_MINUTE: '1000000' });
+const server = await setUpTestServer({
+  ...SHARED_MEDIA_ENVIRONMENT,
+  SIGN_IN_REQUESTS_PER_IP_PER_MINUTE: '1000000',
+});
 
 const fileRoutes = routeTable.filter(route => isFileBody(route.body));
 
@@ -48,10 +48,7 @@ function convertToJsonSchema(schema) {
 
 async function loadDemo() {
   const { context } = server;
-  // The media directory of these settings outlives a run, so the pictures are rendered only once.
-  const settings = createTestSettings(context.settings.databaseUrl);
-  await loadDemoContent({ ...context, settings });
-  await cp(settings.mediaDirectory, context.settings.mediaDirectory, { recursive: true });
+  await loadDemoContent(context);
   await loadDemoAccounts(context);
   await server.scheduler.runDueTasks();
 }
@@ -67,15 +64,11 @@ async function createCallers(memberId) {
   };
 }
 
-async function createFieldValues(till) {
+async function createFieldValues() {
   const shopper = await createTestMember(server);
   const { imageKey } = await server.db.selectFrom('product').select('imageKey').executeTakeFirst();
-  const manifest = await server.guest.call(productRoutes.getManifest);
   return {
-    hash: manifest.body.chunkHashes[0],
     cardNumber: shopper.cardNumber,
-    scanId: await scanTestCard(till, shopper),
-    rewardId: await createTestReward(server, shopper),
     imageKey,
     email: 'sample@example.com',
     code: '123456',
@@ -105,16 +98,18 @@ async function listRecordInputs(caller, route, generatedInput) {
   }
   const { items = [] } = (await caller.call(listRoute, { params: generatedInput.params })).body;
   return items.map(record => ({
+    ...generatedInput,
     params: { id: record.id },
     body: route.body.safeParse({ ...generatedInput.body, ...record }).data,
   }));
 }
 
-/** Prefers an input that succeeds, then one that is refused for another reason than its id. */
+/** An input with which `route` succeeds. */
 async function findValidInput(caller, route, samples) {
   const schema = getInputSchema(route);
   const generatedInput = generateSample(convertToJsonSchema(schema), samples);
   delete generatedInput.query?.cursor;
+  delete generatedInput.query?.version;
   const ids = generatedInput.params?.id ? [...samples.idsByTable.values()].flat() : [];
   const candidates = [
     generatedInput,
@@ -122,17 +117,18 @@ async function findValidInput(caller, route, samples) {
     ...ids.map(id => set(cloneDeep(generatedInput), 'params.id', id)),
   ].filter(candidate => schema.safeParse(candidate).success);
 
-  let bestInput = candidates[0];
   for (const candidate of candidates) {
     const { status } = await sendRequest(caller, route, renewUniqueFields(route, candidate));
     if (status < 400) {
       return candidate;
     }
-    if (status !== 404) {
-      bestInput = candidate;
-    }
   }
-  return bestInput;
+  return generatedInput;
+}
+
+async function findRequestFactory(caller, route, samples) {
+  const input = await findValidInput(caller, route, samples);
+  return async () => ({ caller, input });
 }
 
 /** Otherwise each creation after the first would stop at the conflict. */
@@ -152,6 +148,12 @@ function applyMutation(route, validInput, { path, value }) {
   return set(renewUniqueFields(route, validInput), path, sentValue);
 }
 
+async function expectSuccess(route, { caller, input }) {
+  const { status, body } = await sendRequest(caller, route, renewUniqueFields(route, input));
+  const hint = `${route.method} ${route.path} gave ${body.code}. Add it to requestFactories.`;
+  expect.soft(status, hint).toBeLessThan(400);
+}
+
 /** Any 4xx but 401, on which the app signs out. */
 function expectClearRefusal({ status, body }, route, description) {
   const isPage = route.responseType?.startsWith('text/html') && Buffer.isBuffer(body);
@@ -165,7 +167,9 @@ function describeMutation({ path, value }) {
   return `with ${path.join('.')} = ${JSON.stringify(value)?.slice(0, 60)}`;
 }
 
-async function sendMutations(caller, route, validInput) {
+/** Each mutation that the schema accepts gets a new request, so that no conflict stops it early. */
+async function sendMutations(route, createValidRequest) {
+  const { caller, input: validInput } = await createValidRequest();
   const schema = getInputSchema(route);
   const cases = listMutations(convertToJsonSchema(schema), validInput)
     .filter(({ path: [part, fieldName] }) => route[part] && (part === 'body' || fieldName))
@@ -176,7 +180,9 @@ async function sendMutations(caller, route, validInput) {
   });
 
   for (const testCase of acceptedCases) {
-    const response = await sendRequest(caller, route, testCase.input);
+    const request = await createValidRequest();
+    const input = applyMutation(route, request.input, testCase);
+    const response = await sendRequest(request.caller, route, input);
     if (response.status >= 400) {
       expectClearRefusal(response, route, describeMutation(testCase));
     }
@@ -199,16 +205,20 @@ it('accepts or clearly refuses each mutation of a valid request, on every route'
   // Read before the callers exist, so that no request deletes or demotes one of them.
   const idsByTable = await selectIdsByTable(server.db);
   const callers = await createCallers(await findMemberIdByEmail(server.db, DEMO_MEMBER_EMAIL));
-  const samples = { idsByTable, valuesByField: await createFieldValues(callers.till) };
+  const samples = { idsByTable, valuesByField: await createFieldValues() };
+  const requestFactories = await createRequestFactories(server);
   const routes = routeTable.filter(route => hasInput(route) && !isFileBody(route.body));
 
   for (const route of sortBy(routes, ({ method }) => method === 'DELETE')) {
-    const caller = callers[route.access];
-    const validInput = await findValidInput(caller, route, samples);
-    const hint = `No valid input for ${route.method} ${route.path}. Extend createFieldValues.`;
-    expect.soft(validInput, hint).toBeDefined();
+    const createValidRequest =
+      requestFactories.get(route) ??
+      (await findRequestFactory(callers[route.access], route, samples));
+    // A deletion's only input is an id, which its first success has used up.
+    if (route.method !== 'DELETE') {
+      await expectSuccess(route, await createValidRequest());
+    }
 
-    await sendMutations(caller, route, validInput);
+    await sendMutations(route, createValidRequest);
   }
 });
 

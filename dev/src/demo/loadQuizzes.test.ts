@@ -1,3 +1,4 @@
+import { SHARED_MEDIA_ENVIRONMENT } from '@punnet/server/test/sharedMedia';
 import { setUpTestServer } from '@punnet/server/test/testServer';
 import { expect, it } from 'vitest';
 
@@ -5,7 +6,7 @@ import { loadDemoProducts } from './loadCatalogue';
 import { loadDemoDraws } from './loadDraws';
 import { loadDemoQuizzes } from './loadQuizzes';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer(SHARED_MEDIA_ENVIRONMENT);
 
 it('rotates the four quizzes through the weekly draws', async () => {
   await loadDemoProducts(server.context);

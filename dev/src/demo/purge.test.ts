@@ -14,6 +14,7 @@ import { createGiftCampaign } from '@punnet/server/gifts/campaignWrites';
 import { recordChange } from '@punnet/server/office/changeLog';
 import { createTestTill } from '@punnet/server/test/factories';
 import { findTablesContaining, listPurgeForeignKeys } from '@punnet/server/test/memberData';
+import { SHARED_MEDIA_ENVIRONMENT } from '@punnet/server/test/sharedMedia';
 import { createTestClient } from '@punnet/server/test/testClient';
 import { setUpTestServer } from '@punnet/server/test/testServer';
 import { sql } from 'kysely';
@@ -23,7 +24,7 @@ import { expect, it } from 'vitest';
 import { DEMO_MEMBER_EMAIL } from './demoIds';
 import { loadDemoAccounts, loadDemoContent } from './loadDemo';
 
-const server = await setUpTestServer();
+const server = await setUpTestServer(SHARED_MEDIA_ENVIRONMENT);
 
 async function signIn(email) {
   await server.guest.call(authRoutes.requestCode, { body: { email } });
