@@ -1,6 +1,8 @@
 import { DEMO_MEMBER_EMAIL } from '@punnet/dev/demo/demoIds';
 import { getDemoDrawId } from '@punnet/dev/demo/loadDraws';
 import { tillRoutes } from '@punnet/domain/till';
+import { createTestDraw } from '@punnet/server/test/drawFactories';
+import times from 'lodash/times.js';
 
 import { expect, test } from '../support/fixtures';
 import { swipeHorizontally } from '../support/swipe';
@@ -123,4 +125,17 @@ test('an earlier basket does not replace a started one unasked', async ({ phone 
   await phone.tap('Keep my picks');
 
   await expect(phone.getText('1 of 8 picked')).toBeVisible();
+});
+
+test('earlier draws load on request', async ({ phone, server }) => {
+  const period = { opensAt: '2026-01-01T00:00:00.000Z', closesAt: '2026-06-01T00:00:00.000Z' };
+  await Promise.all(times(20, () => createTestDraw(server, period)));
+  await createTestDraw(server, { ...period, closesAt: '2026-02-01T00:00:00.000Z', prize: 'A wok' });
+  await server.scheduler.runDueTasks();
+  await phone.launch('draws');
+  await phone.openTab('Past');
+
+  await phone.tap('Show earlier draws');
+
+  await expect(phone.getButton(/A wok/)).toBeVisible();
 });

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { STAFF_SESSION_COOKIE } from '@punnet/domain/office';
 import { createTestStaff } from '@punnet/server/test/staffFactories';
 
-import { test as base, expect, expectAccessiblePage, SCREENSHOT_DIRECTORY } from './tour';
+import { expectAccessiblePage } from './accessibility';
+import { test as base, expect, SCREENSHOT_DIRECTORY } from './tour';
 
 export const OFFICE_VIEWPORT = { width: 1280, height: 860 };
 
@@ -32,7 +33,7 @@ export const test = base.extend<OfficeFixtures>({
       const path =
         project.name === 'screenshots' ? `${SCREENSHOT_DIRECTORY}/office-${name}.png` : undefined;
       // This also completes the transitions, during which contrast is too low.
-      await office.screenshot({ path, fullPage: true, animations: 'disabled' });
+      await office.screenshot({ path, fullPage: Boolean(path), animations: 'disabled' });
       await expectAccessiblePage(office, name);
     });
   },

@@ -4,6 +4,7 @@ import type { DeviceSettings, DeviceState } from '@punnet/dev/device/simulatedDe
 import { DEVICE_SETTINGS_KEY } from '@punnet/dev/phone/browserDevice';
 import { createSessionEntry } from '@punnet/dev/phone/browserStorage';
 import type { DevServer } from '@punnet/dev/server/devServer';
+import { SERVER_TIME_HEADER } from '@punnet/domain/api';
 import type { Session } from '@punnet/domain/auth';
 import { createSession } from '@punnet/server/auth/sessions';
 import { findMemberIdByEmail, getMember } from '@punnet/server/members/members';
@@ -14,6 +15,13 @@ interface LaunchOptions extends Partial<DeviceSettings> {
   /** The member to sign in: the demo member by default, or null for a guest. */
   email?: string | null;
 }
+
+interface StubbedResponse {
+  status: number;
+  json: object;
+}
+
+export const SERVER_ERROR: StubbedResponse = { status: 500, json: {} };
 
 /** The app in Chromium, with the switches of its simulated device. */
 export class Phone {
@@ -66,6 +74,14 @@ export class Phone {
 
   async moveClockTo(timestamp: string): Promise<void> {
     await this.advanceClock(Date.parse(timestamp) - this.server.clock.now().getTime());
+  }
+
+  /** Answers the app's requests to `path` in place of the server. */
+  async stubResponse(path: string, response: StubbedResponse): Promise<void> {
+    await this.page.route(`**/api${path}`, route => {
+      const headers = { [SERVER_TIME_HEADER]: String(this.server.clock.now().getTime()) };
+      return route.fulfill({ ...response, headers });
+    });
   }
 
   getButton(name: string | RegExp): Locator {

@@ -1,10 +1,9 @@
 import { mkdir } from 'node:fs/promises';
 
-import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
 import { resolveProjectPath } from '@punnet/server/platform/paths';
 import sharp from 'sharp';
 
+import { expectAccessiblePage } from './accessibility';
 import { test as base, expect } from './fixtures';
 import type { Phone } from './phone';
 
@@ -51,24 +50,6 @@ async function saveScreenshots(phone: Phone, name: string): Promise<void> {
   })
     .composite(layers)
     .toFile(`${SCREENSHOT_DIRECTORY}/${name}.png`);
-}
-
-export async function expectAccessiblePage(page: Page, name: string): Promise<void> {
-  // A sheet gets its role once it has faded in.
-  await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0);
-  const { violations } = await new AxeBuilder({ page })
-    // The back office's notification fades out on a timer, possibly during the contrast check.
-    .exclude('.MuiSnackbar-root')
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    // A phone's screen reader scrolls a view without keyboard focus.
-    .disableRules('scrollable-region-focusable')
-    .analyze();
-  const seriousViolations = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes.map(node => node.html).join('\n')}`);
-  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
 }
 
 interface TourFixtures {

@@ -1,6 +1,7 @@
 import { getDemoDrawId } from '@punnet/dev/demo/loadDraws';
 import { DAY_MS } from '@punnet/domain/calendar';
 
+import { SERVER_ERROR } from '../support/phone';
 import { expect, test } from '../support/tour';
 
 const CONTEST_PATH = `draws/${getDemoDrawId('basket', '2027-01-04')}`;
@@ -86,4 +87,26 @@ test('A draw for a guest and offline', async ({ phone, inspectScreen }) => {
   await expect(phone.getButton('Enter')).toBeDisabled();
   await expect(phone.getText(/Entering needs a connection/)).toBeVisible();
   await inspectScreen('draw-offline');
+});
+
+test('Draws without data', async ({ phone, page, inspectScreen }) => {
+  await phone.launch('draws', { network: 'hanging' });
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await inspectScreen('draws-loading');
+
+  await phone.stubResponse('/draws', SERVER_ERROR);
+  await phone.launch('draws');
+  await expect(phone.getText('That didn’t load')).toBeVisible();
+  await inspectScreen('draws-error');
+
+  await phone.stubResponse('/draws', { status: 200, json: { items: [] } });
+  await phone.tap('Retry');
+  await expect(phone.getText('No draw is open')).toBeVisible();
+  await inspectScreen('draws-empty');
+});
+
+test('An upcoming draw', async ({ phone, inspectScreen }) => {
+  await phone.launch(`draws/${getDemoDrawId('weekly', '2027-01-11')}`);
+  await expect(phone.getText('until it opens')).toBeVisible();
+  await inspectScreen('draw-upcoming');
 });

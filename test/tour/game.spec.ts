@@ -2,7 +2,8 @@ import { buildGamePagePath, gameRoutes } from '@punnet/domain/game';
 import { createTestMember } from '@punnet/server/test/factories';
 import { LOSING_ODDS, setUpTestGame } from '@punnet/server/test/gameFactories';
 
-import { expect, expectAccessiblePage, test } from '../support/tour';
+import { expectAccessiblePage } from '../support/accessibility';
+import { expect, test } from '../support/tour';
 
 test('a day of Lucky crates', async ({ phone, page, server, inspectScreen }) => {
   const game = page.frameLocator('iframe[title="Lucky crates"]');

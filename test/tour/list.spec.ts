@@ -1,5 +1,7 @@
 import { STORAGE_PREFIX } from '@punnet/dev/phone/browserStorage';
+import { listRoutes } from '@punnet/domain/list';
 
+import { SERVER_ERROR } from '../support/phone';
 import { addListItems, swipeListRow } from '../support/shoppingList';
 import { expect, test } from '../support/tour';
 
@@ -48,4 +50,32 @@ test("a guest's list", async ({ phone, page, inspectScreen }) => {
   );
   await expect(phone.getText(/was damaged/)).toBeVisible();
   await inspectScreen('list-damaged');
+});
+
+function breakListStorage(methodName) {
+  const original = Storage.prototype[methodName];
+  Storage.prototype[methodName] = function (key, ...rest) {
+    if (key.includes('list/')) {
+      throw new Error(`${methodName} failed`);
+    }
+    return original.call(this, key, ...rest);
+  };
+}
+
+test('a list that cannot be synced, saved or read', async ({ phone, page, inspectScreen }) => {
+  await phone.stubResponse(listRoutes.syncList.path, SERVER_ERROR);
+  await phone.launch('list');
+  await addListItems(phone, 'Leeks');
+  await expect(phone.getText(/changes are kept on this phone/)).toBeVisible();
+  await inspectScreen('list-sync-failed');
+
+  await page.evaluate(breakListStorage, 'setItem');
+  await addListItems(phone, 'Milk');
+  await expect(phone.getText(/couldn’t save your list/)).toBeVisible();
+  await inspectScreen('list-save-failed');
+
+  await page.addInitScript(breakListStorage, 'getItem');
+  await phone.openLink('list');
+  await expect(phone.getText('We couldn’t open your list')).toBeVisible();
+  await inspectScreen('list-unreadable');
 });

@@ -1,4 +1,4 @@
-import { DEMO_ADMIN_EMAIL } from '@punnet/dev/demo/demoIds';
+import { DEMO_ADMIN_EMAIL, DEMO_STORE_CODE, getDemoId } from '@punnet/dev/demo/demoIds';
 import { createTestMember, createTestProduct } from '@punnet/server/test/factories';
 import { OFFER_HEADER } from '@punnet/server/test/importFiles';
 import { postTestReceipt } from '@punnet/server/test/saleFactories';
@@ -119,4 +119,16 @@ test('back office: signing in and administration', async ({
   await openMenuItem(office, 'Change log');
   await office.getByText('Revoked the till key').waitFor();
   await inspectOfficePage('change-log');
+});
+
+test('back office: a conflicting edit', async ({ office, server, inspectOfficePage }) => {
+  await office.goto(`/office/#/stores/${getDemoId('store', DEMO_STORE_CODE)}`);
+  await fillFields(office, { Name: 'Lyon Plateau' });
+  await server.context.db
+    .updateTable('store')
+    .set({ notices: ['New oven'] })
+    .execute();
+  await clickButton(office, 'Save');
+  await expect(office.getByRole('link', { name: 'See their version' })).toBeVisible();
+  await inspectOfficePage('conflict');
 });

@@ -1,7 +1,8 @@
 import { createUnsubscribeUrl } from '@punnet/server/members/unsubscribeLink';
 import { createTestMember } from '@punnet/server/test/factories';
 
-import { expect, expectAccessiblePage, SCREENSHOT_DIRECTORY, test } from '../support/tour';
+import { expectAccessiblePage } from '../support/accessibility';
+import { expect, SCREENSHOT_DIRECTORY, test } from '../support/tour';
 
 const LONG_NAME = 'Marie-Charlotte Anastasia Wilhelmina de la Tour du Pin Gouve';
 

@@ -51,7 +51,9 @@ export const dataProvider: DataProvider = {
     data: await sendRequest('POST', `${OFFICE_API_PATH}/${resource}`, { body: data }),
   }),
   async update(resource, { id, data, previousData, meta }) {
-    const version: unknown = get(meta, 'shouldOverwrite') ? undefined : previousData.version;
+    const version: unknown = get(meta, 'shouldOverwrite')
+      ? undefined
+      : get(previousData, 'version');
     const path = getRecordPath(resource, id as Identifier);
     return { data: await sendRequest('PUT', path, { query: { version }, body: data }) };
   },
