@@ -85,7 +85,7 @@ test('a form cannot be saved during an upload', async ({ office }) => {
   await expect(office.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
-test("replacing another editor's change takes a second save", async ({ office, server }) => {
+test("replacing another editor's change takes a confirmation", async ({ office, server }) => {
   const storeId = getDemoId('store', DEMO_STORE_CODE);
   await office.goto(`/office/#/stores/${storeId}`);
   await fillFields(office, { Name: 'Lyon Plateau' });
@@ -96,8 +96,7 @@ test("replacing another editor's change takes a second save", async ({ office, s
     .execute();
 
   await clickButton(office, 'Save');
-  await expect(office.getByRole('link', { name: 'See their version' })).toBeVisible();
-  await clickButton(office, 'Save');
+  await clickButton(office, 'Replace it with mine');
 
   await expect(office.getByRole('link', { name: 'Lyon Plateau' })).toBeVisible();
 });

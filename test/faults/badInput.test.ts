@@ -213,7 +213,7 @@ it('accepts or clearly refuses each mutation of a valid request, on every route'
     const createValidRequest =
       requestFactories.get(route) ??
       (await findRequestFactory(callers[route.access], route, samples));
-    // A deletion's only input is an id, which its first success has used up.
+    // A deletion's only input is an id, which no longer exists after the first success.
     if (route.method !== 'DELETE') {
       await expectSuccess(route, await createValidRequest());
     }

@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 
 type Subscribe = (onTick: () => void) => () => void;
 
-function createTicker(intervalMs: number): Subscribe {
+function createTickSubscriber(intervalMs: number): Subscribe {
   const listeners = new Set<() => void>();
   let timer: ReturnType<typeof setInterval>;
 
@@ -22,4 +22,4 @@ function createTicker(intervalMs: number): Subscribe {
 }
 
 /** All subscribers to one interval share a timer, so that a list's rows do not start one each. */
-export const getTicker: (intervalMs: number) => Subscribe = memoize(createTicker);
+export const getTickSubscriber: (intervalMs: number) => Subscribe = memoize(createTickSubscriber);

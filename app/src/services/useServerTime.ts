@@ -2,7 +2,7 @@ import { getLocalDate, MINUTE_MS, SECOND_MS } from '@punnet/domain/calendar';
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useRuntime } from './runtime';
-import { getTicker } from './ticker';
+import { getTickSubscriber } from './ticker';
 import { useChain } from './useChain';
 
 /** The server's time in epoch milliseconds, rounded down to `resolutionMs`. Re-renders on change. */
@@ -10,7 +10,7 @@ export function useServerTime(resolutionMs: number = MINUTE_MS): number {
   const { serverClock } = useRuntime();
 
   // Polling also notices a clock correction and a return from the background.
-  const subscribe = getTicker(Math.min(SECOND_MS, resolutionMs / 4));
+  const subscribe = getTickSubscriber(Math.min(SECOND_MS, resolutionMs / 4));
   return useSyncExternalStore(
     subscribe,
     () => Math.floor(serverClock.now() / resolutionMs) * resolutionMs,

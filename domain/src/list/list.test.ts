@@ -62,7 +62,7 @@ describe('adding', () => {
   it.each([
     ['Egg yolks', 'Eggs', 2],
     ['Large eggs', 'Eggs', 1],
-  ])("makes of two recipes' %s and %s %i lines", (firstText, secondText, expectedLineCount) => {
+  ])('adds %s and %s from two recipes as %i lines', (firstText, secondText, expectedLineCount) => {
     const drafts = [firstText, secondText].map(text => ({
       text,
       productId,

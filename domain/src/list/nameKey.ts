@@ -20,7 +20,7 @@ export const getNameKey = memoize((name: string): string =>
   normalizeSearchText(disambiguateName(name)).split(' ').map(stemWord).join(' '),
 );
 
-/** The key of the last word, which in English names the thing: `egg` for "Free-range eggs". */
+/** The key of the last word, which in English is the head noun: `egg` for "Free-range eggs". */
 export function getLastWordKey(name: string): string {
   const nameKey = getNameKey(name);
   return nameKey.slice(nameKey.lastIndexOf(' ') + 1);

@@ -56,6 +56,22 @@ describe('subtractRefunds', () => {
     expect(subtractRefunds([createLine('A', 1000), createLine('B', -800)])).toEqual([]);
   });
 
+  it('removes a discounted purchase that is returned in pieces', () => {
+    const lines = [
+      { ...createLine('A', 1000), qty: 2 },
+      createLine('B', -400),
+      createLine('C', -400),
+    ];
+
+    expect(subtractRefunds(lines)).toEqual([]);
+  });
+
+  it('keeps earlier weighed purchases once a refund of one piece is used up', () => {
+    const purchases = ['A', 'B'].map(receiptId => ({ ...createLine(receiptId, 500), qty: 0.3 }));
+
+    expect(subtractRefunds([...purchases, createLine('C', -500)])).toEqual([purchases[0]]);
+  });
+
   it('keeps a purchase that its own receipt marks down', () => {
     const lines = [createLine('A', 1000), createLine('A', -200)];
 

@@ -10,15 +10,20 @@ function applyRefund(purchases: ProductLine[], refund: ProductLine): void {
   let remainingCents = -refund.amountCents;
   let remainingQty = refund.qty;
   for (const purchase of [...purchases].reverse()) {
+    // On the purchase's own receipt, a negative line may be a markdown rather than a return.
+    const returnedQty = purchase.receiptId === refund.receiptId ? 0 : remainingQty;
     // After a separate discount line, a return repays less than the item's own line.
-    const isReturned = purchase.receiptId !== refund.receiptId && purchase.qty <= remainingQty;
-    if (purchase.amountCents > remainingCents && !isReturned) {
+    if (purchase.amountCents > remainingCents && purchase.qty > returnedQty) {
       purchase.amountCents -= remainingCents;
+      purchase.qty -= returnedQty;
       return;
     }
-    remainingCents = Math.max(0, remainingCents - purchase.amountCents);
-    remainingQty -= purchase.qty;
     purchases.pop();
+    remainingCents -= purchase.amountCents;
+    remainingQty = Math.max(0, remainingQty - purchase.qty);
+    if (remainingCents <= 0) {
+      return;
+    }
   }
 }
 

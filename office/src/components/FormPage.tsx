@@ -44,18 +44,27 @@ interface RecordFormProps extends FormPageProps {
 /** A cache entry of its own, so that no stale copy is shown and then reset while the editor types. */
 const RECORD_QUERY_OPTIONS = { meta: { isForForm: true }, gcTime: 0 };
 
-function ConflictAlert(): ReactNode {
+function ConflictAlert({ isUploading }: { isUploading: boolean }): ReactNode {
   return (
     <Alert
       severity="warning"
       action={
-        <Button href={location.href} target="_blank">
-          See their version
-        </Button>
+        <>
+          <Button href={location.href} target="_blank">
+            See their version
+          </Button>
+          <SaveButton
+            type="button"
+            variant="text"
+            label="Replace it with mine"
+            icon={<></>}
+            disabled={isUploading}
+          />
+        </>
       }
       sx={{ width: '100%', mb: 1.5 }}
     >
-      Your changes aren’t saved. If you save again, they replace the other person’s.
+      Not saved: someone else has made changes.
     </Alert>
   );
 }
@@ -90,8 +99,8 @@ function RecordForm({
         >
           {children}
           <Stack direction="row" sx={styles.toolbar}>
-            {hasConflict && <ConflictAlert />}
-            <SaveButton icon={<></>} disabled={isUploading} sx={{ minWidth: 140 }} />
+            {hasConflict && <ConflictAlert isUploading={isUploading} />}
+            <SaveButton icon={<></>} disabled={isUploading || hasConflict} sx={{ minWidth: 140 }} />
             {record && deleteWarning && (
               <DeleteWithConfirmButton
                 size="medium"

@@ -43,6 +43,14 @@ it('delivers nothing for a deactivated campaign', async () => {
   expect((await member.call(rewardRoutes.listRewards)).body.items).toEqual([]);
 });
 
+it('keeps the version of a campaign while it delivers', async () => {
+  const { version } = (await editor.call(routes.get, { params })).body;
+
+  await server.scheduler.runDueTasks();
+
+  expect((await editor.call(routes.get, { params })).body.version).toBe(version);
+});
+
 it('deletes a campaign without deliveries', async () => {
   await editor.call(routes.delete, { params });
 

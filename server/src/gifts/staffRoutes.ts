@@ -30,8 +30,15 @@ export function registerGiftStaffRoutes(office: OfficeRouter): void {
       const campaigns = await db.selectFrom('giftCampaign').selectAll().execute();
       return createListPage(campaigns, query, ({ name, rewardTitle }) => `${name} ${rewardTitle}`);
     },
-    find: (db, id) =>
-      db.selectFrom('giftCampaign').selectAll().where('id', '=', id).executeTakeFirst(),
+    async find(db, id) {
+      const row = await db
+        .selectFrom('giftCampaign')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirst();
+      // Without the delivery's progress, which would change the record's version each minute.
+      return row && officeGiftRoutes.update.response.parse(row);
+    },
     save: (transaction, campaign, previous) =>
       previous
         ? updateGiftCampaign(office.context, transaction, campaign)

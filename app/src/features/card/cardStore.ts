@@ -39,8 +39,9 @@ export async function loadCardStore(
     schema: cardSchema.nullable(),
     initialValue: null,
   });
+  const tokenKey = getMemberStorageKey(memberId, 'card-token');
   const token = createStoredValue<StoredToken | null>(services.storage, {
-    key: getMemberStorageKey(memberId, 'card-token'),
+    key: tokenKey,
     version: 1,
     schema: storedTokenSchema.nullable(),
     initialValue: null,
@@ -59,8 +60,12 @@ export async function loadCardStore(
   }
 
   async function saveToken(value: StoredToken | null): Promise<void> {
-    // On a full disk the token lives in memory, so that the card still works online.
-    await token.commit(value).catch(() => Promise.allSettled([token.set(value)]));
+    try {
+      await token.commit(value);
+    } catch {
+      // On a full disk it is kept in memory only. The stored one is about to be revoked.
+      await Promise.allSettled([services.storage.removeItem(tokenKey), token.set(value)]);
+    }
   }
 
   const refresher = createTokenRefresher({

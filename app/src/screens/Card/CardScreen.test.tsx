@@ -127,3 +127,15 @@ it('shows a code when the phone cannot store it', async () => {
 
   expect(getShownToken()).toContain(TEST_CARD.number);
 });
+
+it('shows no revoked code after an offline restart on a full disk', async () => {
+  await openCard();
+  phone.services.storage.setItem = () => Promise.reject(new Error('The disk is full'));
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+  screen.unmount();
+  phone.device.setState({ network: 'offline' });
+
+  await openCard();
+
+  expect(getShownToken()).toBeUndefined();
+});

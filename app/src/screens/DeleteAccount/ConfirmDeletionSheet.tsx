@@ -31,7 +31,7 @@ export function ConfirmDeletionSheet({ email, onClose }: ConfirmDeletionSheetPro
     try {
       await api.call(privacyRoutes.deleteAccount);
     } catch (error) {
-      // Deleting ends the session, so this is how a retry learns that the first request got through.
+      // Deleting ends the session, so a 401 on a retry means that the first request succeeded.
       const isAlreadyDeleted = hasUnansweredAttempt.current && isRefusal(error, 'unauthorized');
       if (!isAlreadyDeleted) {
         hasUnansweredAttempt.current ||= isRetryable(error);
@@ -46,6 +46,9 @@ export function ConfirmDeletionSheet({ email, onClose }: ConfirmDeletionSheetPro
       await wipeList();
       await session.clear();
     },
+    // After a lost response, any other request would end the session before the member can retry.
+    retry: (retryCount, error) => retryCount === 0 && isRetryable(error),
+    retryDelay: 0,
     onSuccess() {
       navigation.reset({ routes: [{ name: 'Tabs' }] });
       toast.show({ message: t('profile.deletion.done') });

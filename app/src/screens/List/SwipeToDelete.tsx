@@ -1,5 +1,5 @@
 import type { ListLine } from '@punnet/domain/list';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -15,14 +15,13 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useDeleteItems } from '../../features/list/useDeleteItems';
 import { createStyles } from '../../libs/theme';
-import { useChangeEffect } from '../../libs/useChangeEffect';
 
 const ACTIVATION_DISTANCE = 10;
 /** Fits the button's label at twice the text size. */
 const BUTTON_WIDTH = 112;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.1;
-const SLIDE = { duration: 160 };
+const SLIDE_TIMING = { duration: 160 };
 
 function DeleteButton({ line }: { line: ListLine }): ReactNode {
   const styles = useStyles();
@@ -52,22 +51,24 @@ export function SwipeToDelete({ line, children }: SwipeToDeleteProps): ReactNode
   const styles = useStyles();
   const offsetX = useSharedValue(0);
   const startOffsetX = useSharedValue(0);
-  const [isOpen, setIsOpen] = useState(false);
+  const [openLineId, setOpenLineId] = useState<string | null>(null);
+  const lineId = line.id;
+  const isOpen = openLineId === lineId;
 
   // A recycled row must not arrive open.
-  useChangeEffect(line.id, () => {
-    if (isOpen) {
+  useLayoutEffect(() => {
+    if (openLineId !== null && !isOpen) {
       offsetX.set(0);
-      setIsOpen(false);
+      setOpenLineId(null);
     }
-  });
+  }, [openLineId, isOpen, offsetX]);
 
   function closeRow(): void {
     offsetX.set(
-      withTiming(0, SLIDE, isFinished => {
+      withTiming(0, SLIDE_TIMING, isFinished => {
         'worklet';
         if (isFinished) {
-          scheduleOnRN(setIsOpen, false);
+          scheduleOnRN(setOpenLineId, null);
         }
       }),
     );
@@ -78,7 +79,7 @@ export function SwipeToDelete({ line, children }: SwipeToDeleteProps): ReactNode
     onActivate: () => {
       'worklet';
       startOffsetX.set(offsetX.get());
-      scheduleOnRN(setIsOpen, true);
+      scheduleOnRN(setOpenLineId, lineId);
     },
     onUpdate: ({ translationX }) => {
       'worklet';
@@ -87,7 +88,7 @@ export function SwipeToDelete({ line, children }: SwipeToDeleteProps): ReactNode
     onDeactivate: ({ velocityX }) => {
       'worklet';
       if (offsetX.get() + velocityX * FLICK_PROJECTION_SECONDS < -BUTTON_WIDTH / 2) {
-        offsetX.set(withTiming(-BUTTON_WIDTH, SLIDE));
+        offsetX.set(withTiming(-BUTTON_WIDTH, SLIDE_TIMING));
       } else {
         scheduleOnRN(closeRow);
       }
