@@ -6,6 +6,8 @@ import { fruits } from './fruits';
 import { reportFinished } from './host';
 import { getElement, setAction, setHeadline } from './page';
 
+const GOAL = 'Find three of a kind';
+
 export function startGame({ crates: contents, matchingFruit }: GameBoard): void {
   const shelves = getElement('crates');
   const crates = contents.map((fruit, index) => new Crate(fruit, index));
@@ -41,16 +43,14 @@ export function startGame({ crates: contents, matchingFruit }: GameBoard): void 
     }
     const openCrates = crates.filter(({ isOpen }) => isOpen);
     const isPair = openCrates.some(other => other !== crate && other.fruit === crate.fruit);
-    setHeadline(
-      `${isPair ? 'More' : 'Some'} ${fruits[crate.fruit].pluralName}`,
-      `${openCrates.length} of ${crates.length} crates opened.`,
-    );
+    const contents = `${isPair ? 'More' : 'Some'} ${fruits[crate.fruit].pluralName}`;
+    setHeadline(GOAL, `${contents}. ${openCrates.length} of ${crates.length} opened.`);
   }
 
   for (const crate of crates) {
     crate.button.addEventListener('click', () => openCrate(crate));
     shelves.append(crate.button);
   }
-  setHeadline('Find three of a kind', 'Open the crates in any order.');
+  setHeadline(GOAL, 'Open the crates in any order.');
   setAction('Open all', 'outline', finishGame);
 }

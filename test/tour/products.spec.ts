@@ -4,7 +4,7 @@ import { expect, test } from '../support/tour';
 
 test('products', async ({ phone, inspectScreen }) => {
   await phone.launch('kitchen?section=products');
-  await expect(phone.getButton(/per kg/).first()).toBeVisible();
+  await expect(phone.getButton(/Fruit & veg ·/).first()).toBeVisible();
   await inspectScreen('products');
 
   await phone.fill('Search products', 'spaceship');

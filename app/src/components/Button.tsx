@@ -22,6 +22,11 @@ const variants = {
   destructive: { text: 'page', fill: 'bad' },
 } satisfies Record<string, ButtonColors>;
 
+/** Keeps the label legible, since it may say when the button will work. */
+function getDisabledColors({ fill, border }: ButtonColors): ButtonColors {
+  return { text: 'muted', fill: fill && 'hairline', border: border && 'hairline' };
+}
+
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -44,7 +49,9 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
-  const { text, fill, border }: ButtonColors = variants[variant];
+  const { text, fill, border }: ButtonColors = isDisabled
+    ? getDisabledColors(variants[variant])
+    : variants[variant];
 
   return (
     <Touchable
@@ -57,7 +64,6 @@ export function Button({
         isCompact && styles.compact,
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
-        isDisabled && styles.disabled,
         style,
       ]}
     >
@@ -87,6 +93,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   compact: { minHeight: sizes.touchTarget },
-  disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../libs/theme';
+import { useIsShortWindow } from '../libs/useIsShortWindow';
 import { Drawing, type DrawingSource } from './Drawing';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
@@ -15,9 +16,16 @@ import { ScreenFrame } from './Screen';
 import { Column } from './Stack';
 
 const HERO_HEIGHT = 250;
+const SHORT_WINDOW_HERO_HEIGHT = 170;
 const BACKDROP_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
+export function useHeroHeight(): number {
+  return useIsShortWindow() ? SHORT_WINDOW_HERO_HEIGHT : HERO_HEIGHT;
+}
+
 interface HeroScreenProps {
+  /** Appears between the buttons once the hero has scrolled away. */
+  title?: string;
   tint: ColorName;
   /** A HeroPicture, a HeroDrawing, or other art with a height of its own. */
   hero: ReactNode;
@@ -29,7 +37,14 @@ interface HeroScreenProps {
 }
 
 /** A detail screen: art on a tint, under round buttons and a sheet that holds the children. */
-export function HeroScreen({ tint, hero, action, footer, children }: HeroScreenProps): ReactNode {
+export function HeroScreen({
+  title,
+  tint,
+  hero,
+  action,
+  footer,
+  children,
+}: HeroScreenProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -44,7 +59,13 @@ export function HeroScreen({ tint, hero, action, footer, children }: HeroScreenP
       <View style={[tintStyle, { height: insets.top }]} />
       <OfflineBanner />
       <Column fill>
-        {isSheetUnderButtons && <View style={[styles.buttonBackdrop, tintStyle]} />}
+        {isSheetUnderButtons && (
+          <View aria-hidden style={[styles.buttonBackdrop, tintStyle]}>
+            <Text variant="toolbar" align="center" numberOfLines={1}>
+              {title}
+            </Text>
+          </View>
+        )}
         <View style={styles.backButton}>
           <IconButton
             label={t('common.back')}
@@ -85,14 +106,15 @@ export function HeroPicture({
   image: ImageSet | null;
   tint: ColorName;
 }): ReactNode {
-  const styles = useStyles();
-  const isPhotograph = image?.isCutout === false;
+  const height = useHeroHeight();
+  // A photograph runs under the sheet's rounded corners.
+  const overlap = image?.isCutout === false ? radii.sheet : 0;
   return (
     <Picture
       image={image}
       size="large"
       tint={tint}
-      style={isPhotograph ? styles.photograph : styles.cutout}
+      style={{ height: height + overlap, marginBottom: -overlap }}
     />
   );
 }
@@ -102,8 +124,10 @@ interface HeroDrawingProps {
   height?: number;
 }
 
-export function HeroDrawing({ source, height = HERO_HEIGHT }: HeroDrawingProps): ReactNode {
+export function HeroDrawing({ source, height: customHeight }: HeroDrawingProps): ReactNode {
   const styles = useStyles();
+  const defaultHeight = useHeroHeight();
+  const height = customHeight ?? defaultHeight;
   return (
     <View style={[styles.drawingFrame, { height }]}>
       <View style={styles.halo} />
@@ -114,7 +138,16 @@ export function HeroDrawing({ source, height = HERO_HEIGHT }: HeroDrawingProps):
 
 const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1 },
-  buttonBackdrop: { position: 'absolute', zIndex: 1, width: '100%', height: BACKDROP_HEIGHT },
+  buttonBackdrop: {
+    position: 'absolute',
+    zIndex: 1,
+    width: '100%',
+    height: BACKDROP_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: sizes.touchTarget + spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
   backButton: { position: 'absolute', zIndex: 1, top: spacing.sm, left: spacing.md },
   action: { position: 'absolute', zIndex: 1, top: spacing.sm, right: spacing.md },
   sheet: {
@@ -126,9 +159,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.page,
   },
-  cutout: { height: HERO_HEIGHT },
-  // Runs under the sheet's rounded corners.
-  photograph: { height: HERO_HEIGHT + radii.sheet, marginBottom: -radii.sheet },
   drawingFrame: { alignItems: 'center', justifyContent: 'center' },
   halo: {
     position: 'absolute',

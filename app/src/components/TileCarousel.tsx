@@ -49,6 +49,7 @@ export function TileCarouselSkeleton(): ReactNode {
 const useStyles = createStyles(({ isLargeText }) => ({
   list: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
-  cell: { width: isLargeText ? 220 : 146 },
+  // The next tile shows at the edge, down to a width of 320.
+  cell: { width: isLargeText ? 220 : 132 },
   skeleton: { flexDirection: 'row', overflow: 'hidden' },
 }));

@@ -1,7 +1,7 @@
 import { radii, spacing } from '@punnet/brand/tokens';
 import type { ReactNode } from 'react';
 
-import { createStyles } from '../libs/theme';
+import { createStyles, useTheme } from '../libs/theme';
 import { Icon } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -13,8 +13,8 @@ interface WideCardProps {
   eyebrow: string;
   title: string;
   detail?: string;
-  /** Light on dark in the light theme, for the one card that should stand out. */
-  isInverse?: boolean;
+  /** For the one card that should stand out. */
+  isHighlighted?: boolean;
   onPress: () => void;
 }
 
@@ -23,13 +23,19 @@ export function WideCard({
   eyebrow,
   title,
   detail,
-  isInverse = false,
+  isHighlighted = false,
   onPress,
 }: WideCardProps): ReactNode {
   const styles = useStyles();
+  // An inverse card would glare in the dark theme, where it has a tint instead.
+  const isInverse = useTheme().colorScheme === 'light' && isHighlighted;
   const label = [eyebrow, title, detail].filter(Boolean).join(', ');
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.card, isInverse && styles.inverse]}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.card, isHighlighted && styles.highlighted]}
+    >
       {art}
       <Column style={styles.text}>
         <Text variant="capitals" color={isInverse ? 'brandTextInverse' : 'brandText'}>
@@ -49,7 +55,7 @@ export function WideCard({
   );
 }
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors, colorScheme, isLargeText }) => ({
   card: {
     flexDirection: 'row',
     flexWrap: isLargeText ? 'wrap' : 'nowrap',
@@ -59,7 +65,7 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     borderRadius: radii.banner,
     backgroundColor: colors.panel,
   },
-  inverse: { backgroundColor: colors.ink },
+  highlighted: { backgroundColor: colorScheme === 'light' ? colors.ink : colors.peach },
   // With large text, the wide basis moves the text under the art.
   text: { flexGrow: 1, flexBasis: isLargeText ? '85%' : 0 },
 }));

@@ -20,7 +20,7 @@ const questionInputSchema = z.object({
     .refine(areChoicesDistinct, 'Make each choice different.'),
   correctIndex: choiceIndexSchema,
   explanation: createTextSchema(200).min(1, 'Explain the answer.'),
-  productId: idSchema.toLowerCase(),
+  productId: z.uuid('Choose a product.').toLowerCase(),
 });
 export type QuestionInput = z.infer<typeof questionInputSchema>;
 

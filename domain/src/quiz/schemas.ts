@@ -8,7 +8,7 @@ export const QUESTION_COUNT = 10;
 export const CHOICE_COUNT = 4;
 
 export const choiceIndexSchema = z
-  .int('Pick a choice.')
+  .int('Mark the right answer.')
   .min(0)
   .max(CHOICE_COUNT - 1);
 

@@ -47,6 +47,11 @@ export function createComponentOverrides(tokens: Palette): ThemeOptions['compone
     MuiAutocomplete: { defaultProps: { fullWidth: true }, styleOverrides: { paper: menu } },
     MuiPopover: { styleOverrides: { paper: menu } },
     MuiDialog: { styleOverrides: { paper: { borderRadius: radii.sheet, padding: spacing.sm } } },
+    MuiDialogActions: {
+      styleOverrides: { root: { paddingInline: spacing.xl, paddingBottom: spacing.gutter } },
+    },
+    // At the bottom it would cover a form's Save bar.
+    RaNotification: { defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } } },
     MuiDialogTitle: { styleOverrides: { root: { fontWeight: 700 } } },
     MuiPaper: {
       styleOverrides: { root: { backgroundImage: 'none' }, rounded: { borderRadius: radii.tile } },

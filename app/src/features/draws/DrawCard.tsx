@@ -27,7 +27,7 @@ export function DrawCard({ draw, entry }: DrawWithEntry): ReactNode {
       eyebrow={t(`draws.kinds.${draw.kind}`)}
       title={draw.prize}
       detail={statusText}
-      isInverse={draw.status === 'open' || hasPendingPrize}
+      isHighlighted={draw.status === 'open' || hasPendingPrize}
       onPress={() => navigation.navigate('Draw', { drawId: draw.id })}
     />
   );

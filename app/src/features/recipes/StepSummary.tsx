@@ -1,12 +1,14 @@
 import { radii, spacing } from '@punnet/brand/tokens';
-import { formatCountdown, type Step } from '@punnet/domain/recipes';
+import type { Step } from '@punnet/domain/recipes';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../libs/theme';
+import { formatTimerDuration } from './recipeText';
 
 interface StepSummaryProps {
   step: Step;
@@ -16,6 +18,7 @@ interface StepSummaryProps {
 /** One row of a numbered list of steps. */
 export function StepSummary({ step, isCurrent = false }: StepSummaryProps): ReactNode {
   const styles = useStyles();
+  const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <View style={[styles.disc, isCurrent && styles.currentDisc]}>
@@ -29,7 +32,7 @@ export function StepSummary({ step, isCurrent = false }: StepSummaryProps): Reac
           <Row gap="xs">
             <Icon name="timer-outline" size={16} color="brandText" />
             <Text variant="smallStrong" color="brandText">
-              {formatCountdown(step.timerSec)}
+              {formatTimerDuration(step.timerSec, t)}
             </Text>
           </Row>
         )}

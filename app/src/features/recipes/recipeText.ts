@@ -1,4 +1,4 @@
-import type { Recipe } from '@punnet/domain/recipes';
+import { formatCountdown, type Recipe } from '@punnet/domain/recipes';
 import type { TFunction } from 'i18next';
 
 export function formatMinutes(totalMinutes: number, t: TFunction): string {
@@ -10,6 +10,11 @@ export function formatMinutes(totalMinutes: number, t: TFunction): string {
   return minutes === 0
     ? t('recipes.hours', { hours })
     : t('recipes.hoursAndMinutes', { hours, minutes });
+}
+
+/** For example "7 min", which unlike "7:00" cannot be read as a time of day. */
+export function formatTimerDuration(seconds: number, t: TFunction): string {
+  return seconds % 60 === 0 ? formatMinutes(seconds / 60, t) : formatCountdown(seconds);
 }
 
 /** Names the product as recipes do: "Recipes with avocados" for the product "Hass avocado". */

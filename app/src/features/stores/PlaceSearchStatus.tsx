@@ -1,11 +1,12 @@
 import { spacing } from '@punnet/brand/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ErrorState } from '../../components/ErrorState';
 import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsOnline } from '../../libs/network';
@@ -15,13 +16,7 @@ import type { PlaceSearch } from './usePlaceSearch';
 function OtherPlaces({ search }: { search: PlaceSearch }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.places}
-      contentContainerStyle={styles.placesContent}
-    >
+    <Row wrap style={styles.places}>
       <Text variant="small" color="muted">
         {t('stores.otherPlaces')}
       </Text>
@@ -38,7 +33,7 @@ function OtherPlaces({ search }: { search: PlaceSearch }): ReactNode {
           </Touchable>
         );
       })}
-    </ScrollView>
+    </Row>
   );
 }
 
@@ -75,7 +70,6 @@ export function PlaceSearchStatus({ search, isUnknownPlace }: PlaceSearchStatusP
 }
 
 const styles = StyleSheet.create({
-  places: { marginHorizontal: -spacing.gutter },
-  placesContent: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  places: { columnGap: spacing.sm },
   place: { justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { FieldError } from '../../components/FieldError';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Thumbnail } from '../../components/Picture';
 import { Footer } from '../../components/Screen';
@@ -39,6 +40,9 @@ function BasketSlots({ basket }: { basket: Basket }): ReactNode {
           style={styles.slot}
         >
           <Thumbnail image={image} tint={department} width={THUMBNAIL_WIDTH} />
+          <View style={styles.removeBadge}>
+            <Icon name="close" size={12} color="page" />
+          </View>
         </Touchable>
       ))}
       {times(basket.limits.slotCount - basket.products.length, index => (
@@ -129,6 +133,17 @@ const useStyles = createStyles(({ colors }) => ({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  removeBadge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 14,
+    height: 14,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.muted,
   },
   emptySlot: {
     width: THUMBNAIL_WIDTH,

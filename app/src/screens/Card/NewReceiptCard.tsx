@@ -64,11 +64,15 @@ export function NewReceiptCard(): ReactNode {
   }
   return (
     <WideCard
-      isInverse
+      isHighlighted
       art={<Drawing source={ReceiptDrawing} width={48} />}
       eyebrow={t('receipts.newReceipt')}
       title={`${formatMoney(receipt.totalCents)} · ${formatPointsEarned(receipt.pointsEarned, t)}`}
-      detail={receipt.storeName}
+      detail={
+        receipt.totalCents < 0
+          ? `${t('receipts.moneyBack')} · ${receipt.storeName}`
+          : receipt.storeName
+      }
       onPress={() => openReceipt(receipt.id)}
     />
   );

@@ -14,12 +14,7 @@ import { useWipeList } from '../../features/list/useWipeList';
 import { getErrorMessage, isRefusal, isRetryable } from '../../libs/apiError';
 import { useRuntime } from '../../services/runtime';
 
-interface ConfirmDeletionSheetProps {
-  email: string;
-  onClose: () => void;
-}
-
-export function ConfirmDeletionSheet({ email, onClose }: ConfirmDeletionSheetProps): ReactNode {
+export function ConfirmDeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const navigation = useNavigation();
@@ -66,7 +61,7 @@ export function ConfirmDeletionSheet({ email, onClose }: ConfirmDeletionSheetPro
       title={t('profile.deletion.confirmTitle')}
       onClose={deletion.isPending ? noop : onClose}
     >
-      <Text color="muted">{t('profile.deletion.confirmMessage', { email })}</Text>
+      <Text color="muted">{t('profile.deletion.confirmMessage')}</Text>
       <FieldError message={deletion.isError ? getErrorMessage(deletion.error, t) : undefined} />
       <Button
         variant="destructive"

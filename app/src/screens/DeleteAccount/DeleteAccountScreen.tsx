@@ -16,7 +16,7 @@ export function DeleteAccountScreen(): ReactNode {
 
   return (
     <AccountScreen title={t('title')}>
-      {member => (
+      {() => (
         <>
           <ScrollBody>
             <Headline title={t('heading')} message={t('message')} />
@@ -36,9 +36,7 @@ export function DeleteAccountScreen(): ReactNode {
               onPress={() => setIsConfirming(true)}
             />
           </Footer>
-          {isConfirming && (
-            <ConfirmDeletionSheet email={member.email} onClose={() => setIsConfirming(false)} />
-          )}
+          {isConfirming && <ConfirmDeletionSheet onClose={() => setIsConfirming(false)} />}
         </>
       )}
     </AccountScreen>

@@ -4,21 +4,20 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Drawing } from '../../components/Drawing';
-import { HeroPicture } from '../../components/HeroScreen';
+import { HeroPicture, useHeroHeight } from '../../components/HeroScreen';
 import { Crate } from '../../features/draws/Crate';
 import type { DrawWithEntry } from '../../features/draws/useDraws';
 import { createStyles } from '../../libs/theme';
 
-const CRATE_WIDTH = 250;
-
 export function DrawHero({ draw, entry }: DrawWithEntry): ReactNode {
   const styles = useStyles();
+  const crateSize = useHeroHeight();
   return (
     <View>
       {draw.contest ? (
         <View style={styles.crateFrame}>
-          <View style={styles.halo} />
-          <Crate products={entry?.basket ?? draw.contest.houseBasket} width={CRATE_WIDTH} />
+          <View style={[styles.halo, { width: crateSize }]} />
+          <Crate products={entry?.basket ?? draw.contest.houseBasket} width={crateSize} />
         </View>
       ) : (
         <HeroPicture image={draw.image} tint="peach" />
@@ -38,8 +37,7 @@ const useStyles = createStyles(({ colors }) => ({
   halo: {
     position: 'absolute',
     top: spacing.sm,
-    width: CRATE_WIDTH,
-    height: CRATE_WIDTH,
+    aspectRatio: 1,
     borderRadius: radii.pill,
     backgroundColor: colors.halo,
   },

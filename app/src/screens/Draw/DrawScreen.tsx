@@ -45,6 +45,7 @@ export function DrawScreen({ route }: ScreenProps<'Draw'>): ReactNode {
     <DetailQueryView title={t('draws.detailTitle')} query={query}>
       {item => (
         <HeroScreen
+          title={item.draw.prize}
           key={item.draw.id}
           tint="peach"
           hero={<DrawHero {...item} />}

@@ -1,5 +1,4 @@
 import LuckyCrateDrawing from '@punnet/brand/drawings/lucky-crate.svg';
-import { formatNumber } from '@punnet/domain/format';
 import { type GameTerms, PLAYS_PER_DAY } from '@punnet/domain/game';
 import { formatFaceValue } from '@punnet/domain/points';
 import type { ReactNode } from 'react';
@@ -7,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { Fact } from '../../components/Fact';
-import { Figures } from '../../components/Figures';
 import { Headline } from '../../components/Headline';
 import { HeroScreen } from '../../components/HeroScreen';
 import { Footer } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { useChain } from '../../services/useChain';
+import { GameFigures } from './GameFigures';
 import { GameHero } from './GameHero';
 import { PlayButton } from './PlayButton';
 import type { PlayMutation } from './usePlay';
@@ -26,10 +25,10 @@ interface GameIntroProps {
 export function GameIntro({ terms, playsLeft, play }: GameIntroProps): ReactNode {
   const { t } = useTranslation();
   const value = formatFaceValue(terms.voucherValueCents, useChain().currency);
-  const odds = t('game.odds', { total: formatNumber(terms.winOneIn) });
 
   return (
     <HeroScreen
+      title={t('game.title')}
       tint="butcher"
       hero={<GameHero source={LuckyCrateDrawing} />}
       footer={
@@ -42,13 +41,7 @@ export function GameIntro({ terms, playsLeft, play }: GameIntroProps): ReactNode
         <Chip label={t('game.eyebrow')} />
       </Row>
       <Headline title={t('game.title')} message={t('game.introMessage', { value })} />
-      <Figures
-        figures={[
-          { value: formatNumber(playsLeft), label: t('game.playsLabel', { count: playsLeft }) },
-          { value: odds, label: t('game.oddsLabel') },
-          { value, label: t('game.voucherLabel') },
-        ]}
-      />
+      <GameFigures terms={terms} playsLeft={playsLeft} />
       <Fact icon="dice-outline" label={t('game.chanceLabel')} value={t('game.chanceValue')} />
       <Fact
         icon="ticket-outline"

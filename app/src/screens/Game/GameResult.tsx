@@ -15,6 +15,7 @@ import { Row } from '../../components/Stack';
 import { useGameStatus } from '../../features/game/useGameStatus';
 import { RewardTicket } from '../../features/rewards/RewardTicket';
 import { useAnnouncement } from '../../libs/useAnnouncement';
+import { GameFigures } from './GameFigures';
 import { GameHero } from './GameHero';
 import { PlayButton } from './PlayButton';
 import type { PlayMutation } from './usePlay';
@@ -43,6 +44,7 @@ export function GameResult({ session, hasPageFailed, play }: GameResultProps): R
 
   return (
     <HeroScreen
+      title={t('game.title')}
       tint={reward ? 'cheese' : 'produce'}
       hero={<GameHero source={reward ? ConfettiDrawing : MixedCrateDrawing} />}
       footer={
@@ -57,6 +59,7 @@ export function GameResult({ session, hasPageFailed, play }: GameResultProps): R
       </Row>
       <Headline title={title} message={t(`game.${result}Message`)} />
       {reward && <RewardTicket reward={reward} />}
+      {!reward && status.terms && <GameFigures terms={status.terms} playsLeft={status.playsLeft} />}
       {hasPageFailed && (
         <Notice icon="alert-circle-outline" tint="panel" message={t('game.pageFailed')} />
       )}

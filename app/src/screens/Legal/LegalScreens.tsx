@@ -37,7 +37,9 @@ function LegalDocument({ name }: { name: 'rules' | 'privacy' }): ReactNode {
             <Text role="heading" variant="heading">
               {section.heading}
             </Text>
-            <Text color="muted">{section.text}</Text>
+            <Text selectable color="muted">
+              {section.text}
+            </Text>
           </Column>
         ))}
       </ScrollBody>

@@ -109,7 +109,12 @@ export const LineRow = memo(function LineRow(props: LineRowProps): ReactNode {
 
 const useStyles = createStyles(({ colors, isLargeText }) => ({
   row: { flexDirection: 'row', minHeight: sizes.button },
-  checkbox: { justifyContent: 'center', paddingLeft: spacing.gutter, paddingRight: spacing.md },
+  checkbox: {
+    justifyContent: isLargeText ? 'flex-start' : 'center',
+    paddingTop: isLargeText ? spacing.gutter : 0,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.md,
+  },
   summary: {
     flex: 1,
     flexDirection: isLargeText ? 'column' : 'row',

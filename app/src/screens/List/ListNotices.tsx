@@ -50,8 +50,7 @@ export function ListNotices(): ReactNode {
     );
   }
   if (syncError && isOnline) {
-    const reason = getErrorMessage(syncError, t);
-    const message = pending.length > 0 ? t('list.syncFailed', { reason }) : reason;
+    const message = pending.length > 0 ? t('list.syncFailed') : getErrorMessage(syncError, t);
     return <ActionNotice message={message} actionLabel={t('common.retry')} onPress={sync} />;
   }
   return null;

@@ -25,6 +25,7 @@ export function OfferDetail({ offer, store }: { offer: Offer; store: Store }): R
 
   return (
     <HeroScreen
+      title={offer.title}
       tint={offer.department}
       hero={<HeroPicture image={product.image} tint={offer.department} />}
       footer={

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AmountRow } from '../../components/AmountRow';
 import { Icon, type IconName } from '../../components/Icon';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -37,14 +38,19 @@ export function PointsEntryRow({ entry }: { entry: PointsEntry }): ReactNode {
     <>
       <Icon name={causeIcons[cause]} size={22} color="brandText" />
       <Column fill>
-        <Text variant="label">{subject}</Text>
-        <Text variant="small" color="muted">
-          {detail}
-        </Text>
+        <AmountRow
+          amount={
+            <Text variant="price" color={points > 0 ? 'good' : 'ink'}>
+              {formatPointsChange(points)}
+            </Text>
+          }
+        >
+          <Text variant="label">{subject}</Text>
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        </AmountRow>
       </Column>
-      <Text variant="price" color={points > 0 ? 'good' : 'ink'}>
-        {formatPointsChange(points)}
-      </Text>
     </>
   );
 

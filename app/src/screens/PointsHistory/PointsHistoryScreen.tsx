@@ -8,6 +8,7 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Toolbar } from '../../components/Toolbar';
+import { ShowCardButton } from '../../features/card/ShowCardButton';
 import { NextVoucherPanel } from '../../features/points/NextVoucherPanel';
 import { RewardsGate } from '../../features/rewards/RewardsGate';
 import { useChain } from '../../services/useChain';
@@ -53,7 +54,9 @@ export function PointsHistoryScreen(): ReactNode {
               drawing={MemberCardDrawing}
               title={t('card.history.emptyTitle')}
               message={t('card.history.emptyMessage')}
-            />
+            >
+              <ShowCardButton />
+            </EmptyState>
           }
         />
       </RewardsGate>

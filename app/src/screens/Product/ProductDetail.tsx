@@ -34,6 +34,7 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
 
   return (
     <HeroScreen
+      title={product.name}
       tint={product.department}
       hero={<HeroPicture image={product.image} tint={product.department} />}
       footer={
@@ -55,6 +56,7 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
         <SeasonStrip seasonMonths={product.seasonMonths} currentMonth={month} />
       )}
       <PurchaseNotice productId={product.id} />
+      {!product.isArchived && <PriceFact product={product} />}
       {product.tips !== '' && (
         <Fact icon="bulb-outline" label={t('products.tip')} value={product.tips} />
       )}
@@ -71,7 +73,6 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
       {product.origin !== '' && (
         <Fact icon="earth-outline" label={t('offers.origin')} value={product.origin} />
       )}
-      {!product.isArchived && <PriceFact product={product} />}
       <ProductRecipesSection productId={product.id} />
     </HeroScreen>
   );

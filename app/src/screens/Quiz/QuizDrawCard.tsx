@@ -26,7 +26,7 @@ export function QuizDrawCard({ draw, ticketCode }: QuizDrawCardProps): ReactNode
       eyebrow={t('draws.kinds.weekly')}
       title={draw.prize}
       detail={detail}
-      isInverse={ticketCode !== undefined}
+      isHighlighted={ticketCode !== undefined}
       onPress={() => navigation.navigate('Draw', { drawId: draw.id })}
     />
   );

@@ -76,6 +76,7 @@ export function QuizIntro({ quiz }: { quiz: Quiz }): ReactNode {
 
   return (
     <HeroScreen
+      title={quiz.title}
       tint="cheese"
       hero={<HeroDrawing source={TrophyDrawing} height={isCompact ? 110 : 200} />}
       footer={<StartFooter quiz={quiz} />}

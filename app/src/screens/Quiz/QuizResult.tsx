@@ -49,6 +49,7 @@ export function QuizResult({ quiz, attempt }: { quiz: Quiz; attempt: QuizAttempt
 
   return (
     <HeroScreen
+      title={quiz.title}
       tint={hasPassed ? 'produce' : 'cheese'}
       hero={<ScoreHero score={score} hasPassed={hasPassed} />}
     >

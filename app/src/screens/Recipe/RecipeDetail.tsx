@@ -45,6 +45,7 @@ export function RecipeDetail({ recipe, receiptId }: RecipeDetailProps): ReactNod
 
   return (
     <HeroScreen
+      title={recipe.title}
       tint={recipe.department}
       hero={<HeroPicture image={recipe.image} tint={recipe.department} />}
       footer={footer}

@@ -12,20 +12,23 @@ import { IconButton } from '../../components/IconButton';
 import { Picture } from '../../components/Picture';
 import { useToast } from '../../components/Toast';
 import { useApiUrl, useIsOnline } from '../../libs/network';
-import { createStyles, useTheme } from '../../libs/theme';
-import { useIsShortWindow } from '../../libs/useIsShortWindow';
+import { createStyles } from '../../libs/theme';
 import { useServices } from '../../services/runtime';
 
+interface StepMediaProps {
+  recipe: Recipe;
+  step: Step;
+  isCompact: boolean;
+}
+
 /** The dish's picture, which the step's video replaces on request. */
-export function StepMedia({ recipe, step }: { recipe: Recipe; step: Step }): ReactNode {
+export function StepMedia({ recipe, step, isCompact }: StepMediaProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { WebView } = useServices();
   const apiUrl = useApiUrl();
   const isOnline = useIsOnline();
   const toast = useToast();
-  const { isLargeText } = useTheme();
-  const isCompact = useIsShortWindow() || isLargeText;
   const [isVideoOpen, setIsVideoOpen] = useState(false);
 
   function handleVideoError(): void {

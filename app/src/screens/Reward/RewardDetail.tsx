@@ -33,7 +33,7 @@ export function RewardDetail({ reward }: { reward: Reward }): ReactNode {
   );
 
   return (
-    <HeroScreen tint={tint} hero={hero} footer={footer}>
+    <HeroScreen title={reward.title} tint={tint} hero={hero} footer={footer}>
       <Column gap="sm">
         <Row wrap gap="sm">
           <Chip label={t(`rewards.kinds.${reward.kind}`)} />

@@ -51,6 +51,7 @@ export function StoreDetail({ store }: { store: ListedStore }): ReactNode {
 
   return (
     <HeroScreen
+      title={store.name}
       tint="peach"
       hero={<HeroDrawing source={StorefrontDrawing} height={HERO_HEIGHT} />}
       footer={<FavouriteStoreFooter store={store} />}

@@ -44,10 +44,10 @@ function KeyDialog({ tillKey, onClose }: { tillKey: string; onClose: () => void 
         />
       </DialogContent>
       <DialogActions>
-        <Button variant="outlined" onClick={() => void copyKey()}>
+        <Button variant="contained" onClick={() => void copyKey()}>
           Copy
         </Button>
-        <Button variant="contained" onClick={onClose}>
+        <Button variant="outlined" onClick={onClose}>
           I’ve copied it
         </Button>
       </DialogActions>

@@ -8,7 +8,7 @@ export const common = {
   loading: 'Loading',
   retry: 'Retry',
   seeAll: 'See all',
-  offlineBanner: 'You’re offline. Showing what’s saved.',
+  offlineBanner: 'You’re offline.',
   offlineTitle: 'You’re offline',
   offlineMessage: 'This isn’t saved on your phone yet. It will appear once you’re connected.',
   errorTitle: 'That didn’t load',

@@ -88,8 +88,8 @@ export const draws = {
   share: 'Share this draw',
   shareMessage: '{{kind}} in the Punnet app: {{prize}}. Free to enter until {{date}}.',
   yourBasket: 'In your basket',
-  houseBasket: 'The house basket',
-  houseBasketMessage: '“Enter” uses this basket. You can change it until closing.',
+  houseBasket: 'Our picks',
+  houseBasketMessage: '“Enter” uses these. You can change them until closing.',
   addToList: 'Add my basket to the list',
   picksOnOffer: 'Your picks on offer now',
   enter: 'Enter',
@@ -100,7 +100,7 @@ export const draws = {
   joinToEnter: 'Join free to enter',
   acceptRules: 'Ages {{age}}+. By entering, you accept the rules.',
   acceptRulesWithHouseBasket:
-    '“Enter” uses the house basket. Ages {{age}}+. By entering, you accept the rules.',
+    '“Enter” uses our picks. Ages {{age}}+. By entering, you accept the rules.',
   offlineMessage: 'You’re offline. Entering needs a connection.',
   reuseBasket: 'Enter again with this basket',
   replaceDraft: {
@@ -135,7 +135,7 @@ export const draws = {
       value: 'That goes over {{valueLimit}}. Tap a pick to take it out.',
     },
     fullTitle: 'That’s a fine basket',
-    fullMessage: 'Tap a pick below to swap it for something else.',
+    fullMessage: 'Tap a pick below to take it out.',
     emptyDeckTitle: 'No more suggestions',
     emptyDeckMessage: 'You have {{value}} left for anything in the market.',
     browseProducts: 'Browse all products',

@@ -39,7 +39,7 @@ export const game = {
     },
     vouchersGone: {
       title: 'Today’s vouchers are gone',
-      message: 'They’ve all been won, so no play was used. There are more at midnight.',
+      message: 'They’ve all been won, so this didn’t cost you a play. There are more at midnight.',
     },
   },
   showResult: 'Show my result',

@@ -39,5 +39,5 @@ export const list = {
   damageNotice: 'Part of the list saved on this phone was damaged. Check that nothing is missing.',
   dismiss: 'OK',
   saveFailed: 'We couldn’t save your list on this phone. Free up some space and try again.',
-  syncFailed: '{{reason}} Your changes are kept on this phone.',
+  syncFailed: 'We couldn’t back up your list. Your changes are kept on this phone.',
 };
