@@ -1,6 +1,6 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, timingSafeEqual } from 'node:crypto';
 
-import { areSecretsEqual, deriveSecret } from '../platform/secrets';
+import { deriveSecret } from '../platform/secrets';
 
 // 38 characters of the QR alphanumeric set: the most that a version 2 code holds at level M.
 const TOKEN_PATTERN = /^(?<cardNumber>\d{13})-(?<serial>[0-9A-Z]{8})[0-9A-F]{16}$/;
@@ -31,5 +31,7 @@ export function decodeToken(appSecret: string, token: string): TokenClaims | nul
     return null;
   }
   const claims = { cardNumber, serial: parseInt(serial, SERIAL_RADIX) };
-  return areSecretsEqual(token, encodeToken(appSecret, claims)) ? claims : null;
+  // TOKEN_PATTERN gives both the same length.
+  const isSigned = timingSafeEqual(Buffer.from(token), Buffer.from(encodeToken(appSecret, claims)));
+  return isSigned ? claims : null;
 }

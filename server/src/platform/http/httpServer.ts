@@ -4,11 +4,8 @@ import swaggerUi from '@fastify/swagger-ui';
 import { SERVER_TIME_HEADER } from '@punnet/domain/api';
 import { STAFF_SESSION_COOKIE } from '@punnet/domain/office';
 import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import once from 'lodash/once.js';
 import { z } from 'zod';
 
 import type { ServerDependencies } from '../context';
@@ -29,6 +26,18 @@ function acceptEmptyJsonBodies(http: FastifyInstance): void {
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
   );
+}
+
+/** Each schema is compiled on first use, which keeps the start short. */
+function registerSchemaCompilers(http: FastifyInstance): void {
+  http.setValidatorCompiler<z.ZodType>(part => {
+    const getValidator = once(() => validatorCompiler({ ...part, schema: z.compile(part.schema) }));
+    return input => getValidator()(input);
+  });
+  http.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const getCompiledSchema = once(() => z.compile(schema));
+    return response => JSON.stringify(getCompiledSchema().parse(response));
+  });
 }
 
 async function registerApiDocs(http: FastifyInstance): Promise<void> {
@@ -62,10 +71,7 @@ export async function createHttpServer(dependencies: ServerDependencies): Promis
     frameworkErrors: sendErrorResponse,
   });
 
-  http.setValidatorCompiler<z.ZodType>(part =>
-    validatorCompiler({ ...part, schema: z.compile(part.schema) }),
-  );
-  http.setSerializerCompiler(serializerCompiler);
+  registerSchemaCompilers(http);
   http.setErrorHandler(sendErrorResponse);
   http.setNotFoundHandler((request, reply) => {
     sendErrorResponse(createNotFoundError('address'), request, reply);
