@@ -100,7 +100,7 @@ test('Draws without data', async ({ phone, page, inspectScreen }) => {
   await inspectScreen('draws-error');
 
   await phone.stubResponse('/draws', { status: 200, json: { items: [] } });
-  await phone.tap('Retry');
+  await phone.openLink('draws');
   await expect(phone.getText('No draw is open')).toBeVisible();
   await inspectScreen('draws-empty');
 });

@@ -14,6 +14,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { Picture } from './Picture';
 import { ScreenFrame } from './Screen';
 import { Column } from './Stack';
+import { Text } from './Text';
 
 const HERO_HEIGHT = 250;
 const SHORT_WINDOW_HERO_HEIGHT = 170;
