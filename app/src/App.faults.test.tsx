@@ -132,3 +132,15 @@ describe.each(Object.entries(FAULTS))('with %s', (_description, injectFault) => 
     expect([...serverItems.values()]).toMatchObject([{ text: 'Eggs' }]);
   });
 });
+
+it('keeps a way back from a screen that fails to render', async () => {
+  console.error.mockImplementation(() => {});
+  await renderApp(phone);
+  const { navigation } = screen.UNSAFE_getByType(MainTabs).props;
+  // The screen throws without its parameters.
+  await act(async () => navigation.navigate('Draw'));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByText('Hello, Ana')).toBeOnTheScreen();
+});

@@ -47,10 +47,16 @@ export const test = base.extend<Fixtures>({
   },
 
   async page({ page }, use) {
-    const uncaughtErrors: Error[] = [];
-    page.on('pageerror', error => uncaughtErrors.push(error));
+    const errorMessages: string[] = [];
+    page.on('pageerror', error => errorMessages.push(error.stack ?? error.message));
+    // React logs each error that an error boundary catches.
+    page.on('console', message => {
+      if (message.type() === 'error' && /^\w*Error: /.test(message.text())) {
+        errorMessages.push(message.text());
+      }
+    });
     await use(page);
-    expect(uncaughtErrors).toEqual([]);
+    expect(errorMessages).toEqual([]);
   },
 
   async phone({ page, server }, use) {

@@ -1,9 +1,12 @@
 import { Component, type ReactNode } from 'react';
 
 import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
 
 interface ErrorBoundaryProps {
   isInline?: boolean;
+  /** Shown above the error, so that a failed screen keeps a way back. */
+  toolbar?: ReactNode;
   children: ReactNode;
 }
 
@@ -20,16 +23,18 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   override render(): ReactNode {
+    const { isInline, toolbar, children } = this.props;
     const { error } = this.state;
     if (!error) {
-      return this.props.children;
+      return children;
     }
-    return (
+    const errorState = (
       <ErrorState
         error={error}
-        isInline={this.props.isInline}
+        isInline={isInline}
         onRetry={() => this.setState({ error: null })}
       />
     );
+    return toolbar ? <Screen toolbar={toolbar}>{errorState}</Screen> : errorState;
   }
 }

@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { Toolbar } from '../components/Toolbar';
 import type { RootStackParamList } from '../libs/routes';
 import { AuthenticationScreen } from '../screens/Authentication/AuthenticationScreen';
 import { BasketPickerScreen } from '../screens/BasketPicker/BasketPickerScreen';
@@ -41,11 +43,16 @@ export function RootStack({
 }: {
   initialRouteName: keyof RootStackParamList;
 }): ReactNode {
+  const { t } = useTranslation();
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children, route }) => (
+        <ErrorBoundary toolbar={route.name !== 'Tabs' && <Toolbar title={t('common.appName')} />}>
+          {children}
+        </ErrorBoundary>
+      )}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
