@@ -1,3 +1,5 @@
+import { constants, getPriority, setPriority } from 'node:os';
+
 import type { ImportKind, ImportPreview, SpreadsheetKind } from '@punnet/domain/imports';
 import type { ImportReport } from '@punnet/domain/office';
 import countBy from 'lodash/countBy.js';
@@ -9,6 +11,9 @@ import { applyImport, type ImportRequest, previewImport } from './imports';
 import { createImportTemplate } from './templates';
 
 // Runs in a child process of `createWorkerPool`. Each export is a task.
+
+// On a busy machine, the tills' requests get the CPU first.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 const MAX_REPORTED_ROW_COUNT = 500;
 

@@ -1,10 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import chunk from 'lodash/chunk.js';
 import noop from 'lodash/noop.js';
 import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
 const BATCH_SIZE = 25;
+/** Leaves most of the connection pool, and of the event loop, to requests. */
+const MAX_CONCURRENT_JOBS = 5;
 const POLLING_INTERVAL_MS = 500;
 
 interface WorkerOptions {
@@ -32,17 +35,20 @@ export function startPollingWorker({ boss, logger, name, run }: WorkerOptions): 
     const jobs = await boss.fetch<{ id: string }>(name, { batchSize: BATCH_SIZE });
     const completedJobIds: string[] = [];
     const failedJobIds: string[] = [];
-    await Promise.all(
-      jobs.map(async job => {
-        try {
-          await run(job.data.id);
-          completedJobIds.push(job.id);
-        } catch (error) {
-          logger.warn({ err: error, job: name }, 'job failed');
-          failedJobIds.push(job.id);
-        }
-      }),
-    );
+
+    async function runJob(job: PgBoss.Job<{ id: string }>): Promise<void> {
+      try {
+        await run(job.data.id);
+        completedJobIds.push(job.id);
+      } catch (error) {
+        logger.warn({ err: error, job: name }, 'job failed');
+        failedJobIds.push(job.id);
+      }
+    }
+
+    for (const concurrentJobs of chunk(jobs, MAX_CONCURRENT_JOBS)) {
+      await Promise.all(concurrentJobs.map(runJob));
+    }
     if (completedJobIds.length > 0) {
       await boss.complete(name, completedJobIds);
     }
