@@ -52,3 +52,11 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   await createDatabase(databaseUrl, templateUrl);
   return databaseUrl;
 }
+
+/** The number of queries in `db` that are waiting for a lock. */
+export async function countBlockedQueries(db: Database): Promise<number> {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(db);
+  return rows.length;
+}

@@ -1,3 +1,4 @@
+import { countBlockedQueries } from '@punnet/server/test/databases';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { authRoutes } from '@punnet/domain/auth';
@@ -208,13 +209,6 @@ describe('sign-in across both servers', () => {
 
 // Last, because it leaves a server stopped.
 describe('SIGTERM', () => {
-  async function countBlockedQueries() {
-    const { rows } = await sql`
-      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-    `.execute(db);
-    return rows.length;
-  }
-
   it('finishes the request in progress, then exits with code 0', async () => {
     const [server] = cluster.servers;
     const member = await createTestMember(factoryServer);
@@ -228,7 +222,7 @@ describe('SIGTERM', () => {
       buildReceipt('last', member, 100),
       key,
     );
-    await expect.poll(countBlockedQueries).toBe(1);
+    await expect.poll(() => countBlockedQueries(db)).toBe(1);
 
     const exitCode = server.stop('SIGTERM');
     await expect.poll(() => getHealthStatus(server)).toBe('unreachable');

@@ -1,10 +1,10 @@
 import { DAY_MS } from '@punnet/domain/calendar';
 import { drawRoutes } from '@punnet/domain/draws';
 import { rewardRoutes } from '@punnet/domain/rewards';
-import { sql } from 'kysely';
 import { countBy, times } from 'lodash';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { countBlockedQueries } from '../../test/databases';
 import {
   createTestDraw,
   createTestEntrants,
@@ -59,13 +59,6 @@ function fetchOutcomes(members) {
 
 function postClaim(member) {
   return member.call(drawRoutes.claimPrize, { params, body: { storeId: store.id } });
-}
-
-async function isQueryWaitingForLock() {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(db);
-  return rows.length > 0;
 }
 
 beforeEach(async () => {
@@ -128,7 +121,7 @@ describe('the draw', () => {
     server.clock.set(TEST_DRAW.closesAt);
 
     const drawRun = runDueDraws(server.context);
-    await vi.waitUntil(isQueryWaitingForLock, { timeout: 10_000 });
+    await vi.waitUntil(() => countBlockedQueries(db), { timeout: 10_000 });
     await transaction.commit().execute();
     await drawRun;
 

@@ -6,13 +6,11 @@ import { selectCardIdByNumber } from '../card/cards';
 
 /**
  * The CTE `earning`, which locks the card of each row of the CTE `sale` and works out what the sale
- * adds to it. It has no row for an unknown or blocked card, and at most one for any other, because a
- * statement can update a row only once. Rounding down keeps the carried cents from going negative.
+ * adds to it. It has no row for a card that is unknown, blocked or in use by another transaction, and
+ * at most one for any other, because a statement can update a row only once. Rounding down keeps the
+ * carried cents from going negative.
  */
-export function buildEarningCte(
-  centsPerPoint: number,
-  { skipsLockedCards }: { skipsLockedCards: boolean },
-): RawBuilder<unknown> {
+export function buildEarningCte(centsPerPoint: number): RawBuilder<unknown> {
   return sql`
     locked_card as (
       select sale.id as receipt_id, card.*
@@ -22,7 +20,10 @@ export function buildEarningCte(
         where card.id = ${selectCardIdByNumber(sql`sale.card_number`)}
           and card.status = 'active'
           and member.deletion_requested_at is null
-        for no key update of card ${sql.raw(skipsLockedCards ? 'skip locked' : '')}
+          -- False for a card changed since this statement's snapshot. Updating it would go through
+          -- its old row version, and could deadlock with a transaction that waits there.
+          and card.ctid = (select ctid from card as snapshot_card where snapshot_card.id = card.id)
+        for no key update of card skip locked
       ) as card
     ),
     earning as (

@@ -48,6 +48,15 @@ export function buildLedgerCtes({
     )`;
 }
 
+/** A statement of its own, so that the snapshot of the next one holds the locked row version. */
+export async function lockCard(
+  transaction: Database,
+  cardId: string | RawBuilder<string | null>,
+): Promise<void> {
+  await sql`select from card where id = ${cardId} for no key update`.execute(transaction);
+}
+
+/** `transaction` must hold the card's lock. */
 async function appendEntry(
   context: LedgerContext,
   transaction: Database,
@@ -59,7 +68,6 @@ async function appendEntry(
         ${points}::integer as points, null::uuid as receipt_id, ${note}::text as note,
         points + ${points} as new_balance, carried_cents
       from card where id = ${cardId}
-      for no key update
     ),
     ${buildLedgerCtes(context)}
     select
@@ -95,6 +103,7 @@ export async function adjustPoints(
   transaction: Database,
   { cardId, points, reason }: { cardId: string; points: number; reason: string },
 ): Promise<void> {
+  await lockCard(transaction, cardId);
   await appendEntry(context, transaction, { cardId, kind: 'adjustment', points, note: reason });
   await coverDebt(context, transaction, cardId);
 }

@@ -3,11 +3,13 @@ import { pointsRoutes } from '@punnet/domain/points';
 import { rewardRoutes } from '@punnet/domain/rewards';
 import { tillRoutes } from '@punnet/domain/till';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import sumBy from 'lodash/sumBy.js';
 import times from 'lodash/times.js';
 import uniqueId from 'lodash/uniqueId.js';
 import { beforeEach, expect, it } from 'vitest';
 
+import { countBlockedQueries } from '../../test/databases';
 import { createTestMember, createTestTill } from '../../test/factories';
 import { createTestReward, postTestReceipt, scanTestCard } from '../../test/saleFactories';
 import { setUpTestServer } from '../../test/testServer';
@@ -174,6 +176,23 @@ it("pages the member's own history", async () => {
   const secondPage = await getHistory({ cursor: (await getHistory()).nextCursor });
 
   expect(secondPage.items).toHaveLength(1);
+});
+
+it('accepts every receipt that queued for a card during a scan and an update', async () => {
+  const receiptCount = 6;
+  // A scan's foreign key takes this lock.
+  const scan = await server.db.startTransaction().execute();
+  await sql`select from card for key share`.execute(scan);
+  const update = await server.db.startTransaction().execute();
+  await sql`update card set carried_cents = 1`.execute(update);
+  const responses = Promise.all(times(receiptCount, () => postAmount(100)));
+  await expect.poll(() => countBlockedQueries(server.db), { timeout: 15_000 }).toBe(receiptCount);
+
+  await update.commit().execute();
+  const statuses = (await responses).map(response => response.status);
+  await scan.commit().execute();
+
+  expect(new Set(statuses)).toEqual(new Set([201]));
 });
 
 it('keeps the balance equal to the ledger under concurrent sales, repeats, refunds and redemptions', async () => {

@@ -82,8 +82,8 @@ function buildReceiptRow(receipt: NewReceipt): object {
 
 /**
  * Stores receipts, their lines and their points in one statement. It leaves a receipt out, with an
- * undefined result, if its reference exists, or its card is unusable or has another of `receipts`.
- * Unless `willCoverDebt`, it also leaves out one whose card is locked or would be in debt.
+ * undefined result, if its reference exists, or its card is unusable, busy or has another of
+ * `receipts`. Unless `willCoverDebt`, it also leaves out one whose card would be in debt.
  */
 export async function insertReceipts(
   context: ServerContext,
@@ -102,7 +102,7 @@ export async function insertReceipts(
       from unnest(${receiptRows}, ${cardNumbers}, ${lines}) as input (receipt_row, card_number, lines),
         json_populate_record(null::receipt, receipt_row) as receipt
     ),
-    ${buildEarningCte(settings.chain.centsPerPoint, { skipsLockedCards: !willCoverDebt })},
+    ${buildEarningCte(settings.chain.centsPerPoint)},
     new_receipt as (
       insert into receipt (id, member_id, points_earned, store_id, reference, content_hash,
         purchased_at, received_at, total_cents, goods_cents, saved_cents, item_count)

@@ -10,7 +10,7 @@ import type { ServerContext } from '../platform/context';
 import { createBatchedQuery } from '../platform/database/batchedQuery';
 import type { Database } from '../platform/database/connection';
 import { HttpError } from '../platform/http/httpError';
-import { coverDebt } from '../points/ledger';
+import { coverDebt, lockCard } from '../points/ledger';
 import {
   buildNewReceipt,
   type InsertedReceipt,
@@ -75,6 +75,7 @@ function insertInTransaction(
   receipt: NewReceipt,
 ): Promise<InsertedReceipt | undefined> {
   return context.db.transaction().execute(async transaction => {
+    await lockCard(transaction, selectCardIdByNumber(receipt.cardNumber));
     const [inserted] = await insertReceipts(context, transaction, [receipt], {
       willCoverDebt: true,
     });
