@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { type RawBuilder, sql } from 'kysely';
 
-import { connectDatabase } from '../src/platform/database/connection';
+import { connectDatabase, type Database } from '../src/platform/database/connection';
 import { loadEnvironment } from '../src/platform/settings';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/punnet';
