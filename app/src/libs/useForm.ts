@@ -37,11 +37,18 @@ export function useForm<Values extends FormikValues, Output>({
   const { t } = useTranslation();
   const [submitError, setSubmitError] = useState<string>();
 
+  // The schemas are shared with the server, so a message's English text is its translation key.
+  function translateMessage(message: string): string {
+    return t(message, { defaultValue: message, keySeparator: false, nsSeparator: false });
+  }
+
   const formik = useFormik<Values>({
     initialValues,
     validate(values) {
       const issues = schema.safeParse(values).error?.issues ?? [];
-      return Object.fromEntries(issues.map(issue => [String(issue.path[0]), issue.message]));
+      return Object.fromEntries(
+        issues.map(issue => [String(issue.path[0]), translateMessage(issue.message)]),
+      );
     },
     async onSubmit(values) {
       setSubmitError(undefined);
