@@ -18,14 +18,16 @@ export function isTimeZone(name: string): boolean {
   return moment.tz.zone(name) !== null;
 }
 
+function formatUtcDate(epochMs: number): string {
+  return new Date(epochMs).toISOString().slice(0, DATE_FORMAT.length);
+}
+
 /** The calendar date, as `YYYY-MM-DD`, at `instant` in `timeZone`. */
 export function getLocalDate(instant: Instant, timeZone: string): string {
   // Called for each request and each list row, so it builds no moment object.
   const epochMs = new Date(instant).getTime();
   const minutesWestOfUtc = moment.tz.zone(timeZone)?.utcOffset(epochMs) ?? 0;
-  return new Date(epochMs - minutesWestOfUtc * MINUTE_MS)
-    .toISOString()
-    .slice(0, DATE_FORMAT.length);
+  return formatUtcDate(epochMs - minutesWestOfUtc * MINUTE_MS);
 }
 
 /** The instant at which clocks in `timeZone` show `time` (`HH:mm`) on `date`. */
@@ -34,7 +36,7 @@ export function getInstantAt(date: string, time: string, timeZone: string): Date
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {

@@ -2,6 +2,7 @@ import { authRoutes } from '@punnet/domain/auth';
 
 import { revokeCardToken } from '../card/tokens';
 import type { Feature } from '../platform/feature';
+import { readBearerToken } from '../platform/http/callers';
 import { createIpLimit } from './ipLimit';
 import { deleteExpiredSessions, deleteSession, exportSessions } from './sessions';
 import { signIn } from './signIn';
@@ -24,9 +25,9 @@ export const authFeature: Feature = {
 
     router.handle(authRoutes.verifyCode, ({ body }) => signIn(context, body), ipLimit);
 
-    router.handle(authRoutes.signOut, async ({ caller }) => {
+    router.handle(authRoutes.signOut, async ({ caller, request }) => {
       await db.transaction().execute(async transaction => {
-        await deleteSession(transaction, caller.sessionHash);
+        await deleteSession(transaction, readBearerToken(request));
         await revokeCardToken(transaction, caller.cardId);
       });
       return {};

@@ -6,7 +6,7 @@ import { buildBatchArray, createBatchedQuery } from '../platform/database/batche
 import type { Database } from '../platform/database/connection';
 import type { MemberCaller } from '../platform/http/callers';
 import { HttpError } from '../platform/http/httpError';
-import { generateToken, hashToken } from '../platform/secrets';
+import { generateToken, hashToken, hashTokenAsHex } from '../platform/secrets';
 
 const SESSION_LIFETIME_MS = 365 * DAY_MS;
 /** A session in use is extended at most this often, so that requests rarely write. */
@@ -24,24 +24,28 @@ export async function createSession(db: Database, memberId: string, now: Date): 
 }
 
 interface SessionRow extends MemberCaller {
-  expiresAt: Date;
+  tokenHash: string;
+  isRenewalDue: boolean;
 }
 
-async function findSessions(
+async function findLiveSessions(
   db: Database,
-  sessionHashes: readonly Buffer[],
+  tokens: readonly string[],
+  now: Date,
 ): Promise<(SessionRow | undefined)[]> {
+  const tokenHashes = tokens.map(hashTokenAsHex);
+  const renewalCutoff = addMilliseconds(now, SESSION_LIFETIME_MS - SESSION_RENEWAL_INTERVAL_MS);
   const { rows } = await sql<SessionRow>`
-    select session.token_hash as session_hash, session.member_id, session.expires_at,
-      member.participant_id, member.favourite_store_id, member.postcode,
+    select hex_hash as token_hash, session.expires_at < ${renewalCutoff} as is_renewal_due,
+      session.member_id, member.participant_id, member.favourite_store_id, member.postcode,
       card.id as card_id, card.number as card_number, card.status as card_status
-    from session
+    from unnest(${buildBatchArray(tokenHashes, 'text')}) as hex_hash
+    join session on session.token_hash = decode(hex_hash, 'hex')
     join member on member.id = session.member_id
     join card on card.member_id = session.member_id
-    where session.token_hash = any(${buildBatchArray(sessionHashes, 'bytea')})
-      and member.deletion_requested_at is null
+    where session.expires_at > ${now} and member.deletion_requested_at is null
   `.execute(db);
-  return sessionHashes.map(sessionHash => rows.find(row => row.sessionHash.equals(sessionHash)));
+  return tokenHashes.map(tokenHash => rows.find(row => row.tokenHash === tokenHash));
 }
 
 /** Reads the database for every request, so a revoked session or a blocked card applies at once. */
@@ -49,29 +53,28 @@ export function createMemberAuthenticator({
   db,
   clock,
 }: ServerContext): (token: string) => Promise<MemberCaller> {
-  const findSession = createBatchedQuery((hashes: readonly Buffer[]) => findSessions(db, hashes));
+  const findLiveSession = createBatchedQuery((tokens: readonly string[]) =>
+    findLiveSessions(db, tokens, clock.now()),
+  );
 
   return async token => {
-    const now = clock.now();
-    const session = await findSession(hashToken(token));
-    if (!session || session.expiresAt <= now) {
+    const session = await findLiveSession(token);
+    if (!session) {
       throw new HttpError(401, 'unauthorized', 'Please sign in again.');
     }
-
-    const renewedExpiry = addMilliseconds(now, SESSION_LIFETIME_MS);
-    if (addMilliseconds(session.expiresAt, SESSION_RENEWAL_INTERVAL_MS) < renewedExpiry) {
+    if (session.isRenewalDue) {
       await db
         .updateTable('session')
-        .set({ expiresAt: renewedExpiry })
-        .where('tokenHash', '=', session.sessionHash)
+        .set({ expiresAt: addMilliseconds(clock.now(), SESSION_LIFETIME_MS) })
+        .where('tokenHash', '=', hashToken(token))
         .execute();
     }
     return session;
   };
 }
 
-export async function deleteSession(db: Database, sessionHash: Buffer): Promise<void> {
-  await db.deleteFrom('session').where('tokenHash', '=', sessionHash).execute();
+export async function deleteSession(db: Database, token: string): Promise<void> {
+  await db.deleteFrom('session').where('tokenHash', '=', hashToken(token)).execute();
 }
 
 export async function deleteMemberSessions(db: Database, memberId: string): Promise<void> {

@@ -6,7 +6,7 @@ import { deriveSecret } from '../platform/secrets';
 const TOKEN_PATTERN = /^(?<cardNumber>\d{13})-(?<serial>[0-9A-Z]{8})[0-9A-F]{16}$/;
 const SERIAL_RADIX = 36;
 const SERIAL_LENGTH = 8;
-const SIGNATURE_BYTE_COUNT = 8;
+const SIGNATURE_LENGTH = 16;
 
 export interface TokenClaims {
   cardNumber: string;
@@ -20,8 +20,8 @@ export function generateSerial(): number {
 
 export function encodeToken(appSecret: string, { cardNumber, serial }: TokenClaims): string {
   const payload = `${cardNumber}-${serial.toString(SERIAL_RADIX).padStart(SERIAL_LENGTH, '0')}`;
-  const signature = deriveSecret(appSecret, 'card-token', payload);
-  return (payload + signature.toString('hex', 0, SIGNATURE_BYTE_COUNT)).toUpperCase();
+  const signature = deriveSecret(appSecret, 'card-token', payload, 'hex');
+  return (payload + signature.slice(0, SIGNATURE_LENGTH)).toUpperCase();
 }
 
 /** Returns null unless this server signed `token`. Says nothing of whether it is in force. */

@@ -8,7 +8,7 @@ const TICKET_LIFETIME_MS = 5 * MINUTE_MS;
 
 function signTicket(appSecret: string, sessionId: string, expiresAtMs: number): string {
   const payload = `${sessionId}.${expiresAtMs}`;
-  return `${payload}.${deriveSecret(appSecret, 'game-ticket', payload).toString('base64url')}`;
+  return `${payload}.${deriveSecret(appSecret, 'game-ticket', payload, 'base64url')}`;
 }
 
 export function createTicket({ settings, clock }: ServerContext, sessionId: string): string {

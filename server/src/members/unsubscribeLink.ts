@@ -4,7 +4,7 @@ import { areSecretsEqual, deriveSecret } from '../platform/secrets';
 import type { Settings } from '../platform/settings';
 
 function createUnsubscribeToken(appSecret: string, memberId: string): string {
-  return `${memberId}.${deriveSecret(appSecret, 'unsubscribe', memberId).toString('base64url')}`;
+  return `${memberId}.${deriveSecret(appSecret, 'unsubscribe', memberId, 'base64url')}`;
 }
 
 export function createUnsubscribeUrl({ publicUrl, appSecret }: Settings, memberId: string): string {

@@ -21,6 +21,8 @@ export function createContentCache(): ContentCache {
   const entries = new LRUCache<string, Promise<unknown>>({
     max: MAX_ENTRY_COUNT,
     ttl: TIME_TO_LIVE_MS,
+    // With the default, a busy cache sets a timer every millisecond.
+    ttlResolution: 0,
   });
   const revisionedEntries = new Map<string, { revision: string; loading: Promise<unknown> }>();
 

@@ -1,4 +1,8 @@
-import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, createSecretKey, hash, randomBytes, timingSafeEqual } from 'node:crypto';
+
+import memoize from 'lodash/memoize.js';
+
+const getSecretKey = memoize((appSecret: string) => createSecretKey(appSecret, 'utf8'));
 
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');
@@ -8,9 +12,21 @@ export function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
 }
 
+/** For every request's lookup, since a string costs far less to allocate and send than a Buffer. */
+export function hashTokenAsHex(token: string): string {
+  return hash('sha256', token, 'hex');
+}
+
 /** HMAC of `input` under APP_SECRET. `purpose` keeps the outputs of different uses unrelated. */
-export function deriveSecret(appSecret: string, purpose: string, input: string): Buffer {
-  return createHmac('sha256', appSecret).update(`${purpose}:${input}`).digest();
+export function deriveSecret(
+  appSecret: string,
+  purpose: string,
+  input: string,
+  encoding: 'base64url' | 'hex',
+): string {
+  return createHmac('sha256', getSecretKey(appSecret))
+    .update(`${purpose}:${input}`)
+    .digest(encoding);
 }
 
 export function areSecretsEqual(first: string, second: string): boolean {

@@ -92,14 +92,17 @@ export async function insertReceipts(
   { willCoverDebt }: { willCoverDebt: boolean },
 ): Promise<(InsertedReceipt | undefined)[]> {
   const { clock, settings } = context;
-  const receiptRows = buildBatchArray(receipts.map(buildReceiptRow), 'json');
+  // JSON arrays, because pg is slow to escape JSON as the elements of an SQL array.
+  const receiptsJson = JSON.stringify(receipts.map(buildReceiptRow));
+  const linesJson = `[${map(receipts, 'linesJson').join()}]`;
   const cardNumbers = buildBatchArray(map(receipts, 'cardNumber'), 'text');
-  const lines = buildBatchArray(map(receipts, 'linesJson'), 'json');
 
   const { rows } = await sql<InsertedReceipt>`
     with sale as (
       select receipt.*, card_number, lines
-      from unnest(${receiptRows}, ${cardNumbers}, ${lines}) as input (receipt_row, card_number, lines),
+      from rows from (
+          json_array_elements(${receiptsJson}), unnest(${cardNumbers}), json_array_elements(${linesJson})
+        ) as input (receipt_row, card_number, lines),
         json_populate_record(null::receipt, receipt_row) as receipt
     ),
     ${buildEarningCte(settings.chain.centsPerPoint)},

@@ -2,7 +2,7 @@ import type { ServerContext } from '../platform/context';
 import type { Database } from '../platform/database/connection';
 import type { TillCaller } from '../platform/http/callers';
 import { HttpError } from '../platform/http/httpError';
-import { generateToken, hashToken } from '../platform/secrets';
+import { generateToken, hashToken, hashTokenAsHex } from '../platform/secrets';
 
 function getKeySuffix(key: string): string {
   return key.slice(-4);
@@ -39,6 +39,5 @@ export function authenticateTill(
   { db, contentCache }: ServerContext,
   key: string,
 ): Promise<TillCaller> {
-  const keyHash = hashToken(key);
-  return contentCache.getOrLoad(`till:${keyHash.toString('hex')}`, () => getTill(db, keyHash));
+  return contentCache.getOrLoad(`till:${hashTokenAsHex(key)}`, () => getTill(db, hashToken(key)));
 }

@@ -2,6 +2,8 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { createBatchedQuery, MAX_BATCH_WAIT_MS } from './batchedQuery';
 
+const LARGE_BATCH = [1, 2, 3, 4, 5, 6];
+
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
@@ -24,34 +26,46 @@ it('gives each caller of a batch its own result', async () => {
   expect(await results).toEqual([2, 4]);
 });
 
-it('starts a statement at once when none is running', async () => {
-  const { batches, runQuery } = createDoublingQuery(1);
+/** The fake clock gives a nested setImmediate a millisecond. */
+async function sendInputs(runQuery, inputs) {
+  inputs.forEach(input => runQuery(input));
+  await vi.advanceTimersByTimeAsync(1);
+}
 
-  runQuery(1);
-  await vi.advanceTimersByTimeAsync(0);
+it('starts a statement at once when none is running', async () => {
+  const { batches, runQuery } = createDoublingQuery(10);
+
+  await sendInputs(runQuery, [1]);
 
   expect(batches).toEqual([[1]]);
 });
 
-it('collects the inputs that arrive during two statements into the next one', async () => {
-  const { batches, runQuery } = createDoublingQuery(5);
+it('collects inputs until they are a third of those that are running', async () => {
+  const { batches, runQuery } = createDoublingQuery(10);
+  await sendInputs(runQuery, LARGE_BATCH);
 
-  for (const input of [1, 2, 3, 4]) {
-    runQuery(input);
-    await vi.advanceTimersByTimeAsync(1);
-  }
-  await vi.runAllTimersAsync();
+  await sendInputs(runQuery, [7]);
+  await sendInputs(runQuery, [8]);
 
-  expect(batches).toEqual([[1], [2], [3, 4]]);
+  expect(batches).toEqual([LARGE_BATCH, [7, 8]]);
 });
 
-it('waits at most MAX_BATCH_WAIT_MS for slow statements', async () => {
+it('starts a small batch when the running one ends', async () => {
+  const { batches, runQuery } = createDoublingQuery(10);
+  await sendInputs(runQuery, LARGE_BATCH);
+  await sendInputs(runQuery, [7]);
+
+  await vi.advanceTimersByTimeAsync(12);
+
+  expect(batches).toEqual([LARGE_BATCH, [7]]);
+});
+
+it('waits at most MAX_BATCH_WAIT_MS for a slow statement', async () => {
   const { batches, runQuery } = createDoublingQuery(60_000);
+  await sendInputs(runQuery, LARGE_BATCH);
+  await sendInputs(runQuery, [7]);
 
-  for (const input of [1, 2, 3]) {
-    runQuery(input);
-    await vi.advanceTimersByTimeAsync(MAX_BATCH_WAIT_MS);
-  }
+  await vi.advanceTimersByTimeAsync(MAX_BATCH_WAIT_MS + 2);
 
-  expect(batches).toEqual([[1], [2], [3]]);
+  expect(batches).toEqual([LARGE_BATCH, [7]]);
 });

@@ -1,57 +1,74 @@
 import DataLoader from 'dataloader';
 import { type RawBuilder, sql } from 'kysely';
-import once from 'lodash/once.js';
 
 const MAX_BATCH_SIZE = 50;
-/** Two, so that one batch executes while the other waits for its commit. */
-const MAX_RUNNING_BATCHES = 2;
+/** A batch starts once it has this fraction of the inputs that are running. */
+const MIN_BATCH_FRACTION = 1 / 3;
 /** Bounds the delay that slow statements cause to the batch after them. */
 export const MAX_BATCH_WAIT_MS = 20;
 
+/** Runs `callback` after the event loop has read its sockets once more. */
+function runAfterNextPoll(callback: () => void): void {
+  setImmediate(() => setImmediate(callback));
+}
+
 /**
  * Lets concurrent requests share a statement, because a round trip costs more than a row. Inputs
- * collect while earlier batches run, so an idle server adds no wait.
- * `runBatch` returns one result for each input, in order. Nothing is cached.
+ * collect while larger batches run, so an idle server adds no wait and a busy one sends few small
+ * batches. `runBatch` returns one result for each input, in order. Nothing is cached.
  */
 export function createBatchedQuery<Input, Result>(
   runBatch: (inputs: readonly Input[]) => Promise<Result[]>,
 ): (input: Input) => Promise<Result> {
-  const runningBatches = new Set<Promise<unknown>>();
+  let waitingInputCount = 0;
+  let runningInputCount = 0;
+  let dispatchCallbacks: (() => void)[] = [];
+  let timeout: NodeJS.Timeout | undefined;
 
-  function startBatch(inputs: readonly Input[]): Promise<Result[]> {
-    const results = runBatch(inputs);
-    const batch: Promise<unknown> = Promise.allSettled([results]).then(() =>
-      runningBatches.delete(batch),
-    );
-    runningBatches.add(batch);
-    return results;
+  function dispatchWaitingBatches(): void {
+    clearTimeout(timeout);
+    timeout = undefined;
+    dispatchCallbacks.forEach(runAfterNextPoll);
+    dispatchCallbacks = [];
   }
 
-  function scheduleBatch(dispatch: () => void): void {
-    if (runningBatches.size < MAX_RUNNING_BATCHES) {
-      setImmediate(dispatch);
-      return;
+  function dispatchOrWait(): void {
+    if (waitingInputCount >= runningInputCount * MIN_BATCH_FRACTION) {
+      dispatchWaitingBatches();
+    } else if (dispatchCallbacks.length > 0) {
+      timeout ??= setTimeout(dispatchWaitingBatches, MAX_BATCH_WAIT_MS);
     }
-    const dispatchOnce = once(dispatch);
-    const timeout = setTimeout(dispatchOnce, MAX_BATCH_WAIT_MS);
-    void Promise.race(runningBatches).then(() => {
-      clearTimeout(timeout);
-      setImmediate(dispatchOnce);
-    });
+  }
+
+  async function startBatch(inputs: readonly Input[]): Promise<Result[]> {
+    waitingInputCount -= inputs.length;
+    runningInputCount += inputs.length;
+    try {
+      return await runBatch(inputs);
+    } finally {
+      runningInputCount -= inputs.length;
+      dispatchOrWait();
+    }
   }
 
   const loader = new DataLoader(startBatch, {
     cache: false,
-    batchScheduleFn: scheduleBatch,
+    batchScheduleFn: dispatch => dispatchCallbacks.push(dispatch),
     maxBatchSize: MAX_BATCH_SIZE,
   });
-  return input => loader.load(input);
+
+  return input => {
+    const result = loader.load(input);
+    waitingInputCount += 1;
+    dispatchOrWait();
+    return result;
+  };
 }
 
 /** An array parameter. The subquery hides its length, so that one plan serves every batch. */
 export function buildBatchArray(
   values: readonly unknown[],
-  type: 'bigint' | 'bytea' | 'json' | 'text' | 'uuid',
+  type: 'bigint' | 'text' | 'uuid',
 ): RawBuilder<unknown> {
   const arrayType = sql.raw(`${type}[]`);
   return sql`(select ${values}::${arrayType})::${arrayType}`;

@@ -12,7 +12,6 @@ export interface MemberCaller {
   cardId: string;
   cardNumber: string;
   cardStatus: Card['status'];
-  sessionHash: Buffer;
 }
 
 export interface TillCaller {
