@@ -8,6 +8,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createTestMember } from '../../test/factories';
 import { createTestClient } from '../../test/testClient';
 import { setUpTestServer } from '../../test/testServer';
+import { issueSignInCode } from './signInCodes';
 
 const server = await setUpTestServer();
 const EMAIL = 'ana@example.com';
@@ -172,4 +173,26 @@ it('logs neither the address nor the session token', async () => {
   expect(log).toContain('/auth/verify');
   expect(log).not.toContain(EMAIL);
   expect(log).not.toContain(body.token);
+});
+
+describe('five deletion codes for the same address', () => {
+  async function issueDeletionCodes() {
+    await Promise.all(
+      times(5, () => issueSignInCode(server.db, EMAIL, 'deletion', server.clock.now())),
+    );
+  }
+
+  it('leave a sign-in code valid', async () => {
+    const code = await receiveCode();
+
+    await issueDeletionCodes();
+
+    expect((await verifyCode(code)).status).toBe(200);
+  });
+
+  it('do not count towards the limit on sign-in codes', async () => {
+    await issueDeletionCodes();
+
+    expect((await requestCode()).status).toBe(202);
+  });
 });

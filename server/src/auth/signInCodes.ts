@@ -20,11 +20,12 @@ const MAX_REQUESTS_PER_WINDOW = 5;
 const REQUEST_WINDOW_MS = HOUR_MS;
 
 export function deriveSignInCode(appSecret: string, nonce: string): string {
-  const value = deriveSecret(appSecret, 'sign-in-code', nonce).readUIntBE(0, 6);
+  const secret = deriveSecret(appSecret, 'sign-in-code', nonce, 'hex');
+  const value = Buffer.from(secret, 'hex').readUIntBE(0, 6);
   return String(value % 10 ** SIGN_IN_CODE_LENGTH).padStart(SIGN_IN_CODE_LENGTH, '0');
 }
 
-/** Replaces the code of `email` and returns the new one's id. Throws 429 past the request limit. */
+/** Replaces the code of `email` for `purpose`, and returns its id. Throws 429 past the request limit. */
 export async function issueSignInCode(
   db: Database,
   email: string,
@@ -50,7 +51,7 @@ export async function issueSignInCode(
     })
     .onConflict(conflict =>
       conflict
-        .column('email')
+        .columns(['email', 'purpose'])
         .doUpdateSet({
           ...code,
           requestCount: sql`case when ${isWindowOver} then 1 else sign_in_code.request_count + 1 end`,
