@@ -8,7 +8,7 @@ import { setUpTestServer } from '@punnet/server/test/testServer';
 import { sql } from 'kysely';
 import { beforeEach, expect, it } from 'vitest';
 
-import { openDemoDatabase } from './server/demoDatabase';
+import { openSeedDatabase, resetDemoDatabase } from './server/demoDatabase';
 
 const REFUSAL = { code: 1, stderr: expect.stringContaining('content that is not the demo') };
 
@@ -47,11 +47,20 @@ it('refuses a database that holds a member', async () => {
   expect(await selectRows('product')).toEqual([]);
 });
 
-it('refuses a demo database to which an editor has added a store', async () => {
-  await (await openDemoDatabase(databaseUrl)).destroy();
+it('refuses a seeded database to which an editor has added a store', async () => {
+  await (await openSeedDatabase(databaseUrl)).destroy();
   await createTestStore(server);
 
   await expect(runSeed()).rejects.toMatchObject(REFUSAL);
 
   expect(await selectRows('product')).toEqual([]);
+});
+
+it('does not let `dev --reset` drop a seeded database that members have joined', async () => {
+  await (await openSeedDatabase(databaseUrl)).destroy();
+  await createTestMember(server);
+
+  await expect(resetDemoDatabase(databaseUrl)).rejects.toThrow('content that is not the demo');
+
+  expect(await selectRows('member')).toHaveLength(1);
 });

@@ -5,13 +5,12 @@ import { createServerContext } from '@punnet/server/server';
 import { createInbox } from '@punnet/server/test/inbox';
 
 import { loadDemoContent } from './demo/loadDemo';
-import { assertOnlyDemoContent, openDemoDatabase } from './server/demoDatabase';
+import { openSeedDatabase } from './server/demoDatabase';
 import { loadDevSettings } from './server/devSettings';
 
 await runCommand(async () => {
   const settings = loadDevSettings();
-  const db = await openDemoDatabase(settings.databaseUrl);
-  await assertOnlyDemoContent(db);
+  const db = await openSeedDatabase(settings.databaseUrl);
 
   const logger = createLogger(settings.logLevel);
   const context = await createServerContext({

@@ -27,23 +27,64 @@ async function connectOrCreateDatabase(databaseUrl: string): Promise<Database> {
   }
 }
 
-async function assertEmptyOrDemoDatabase(db: Database): Promise<void> {
-  const tables = await db.introspection.getTables();
-  if (tables.some(({ schema, name }) => schema === 'demo' && name === 'clock')) {
-    return;
-  }
-  for (const { name } of tables.filter(({ schema }) => schema === 'public')) {
+async function hasRows(db: Database, tableNames: string[]): Promise<boolean> {
+  for (const name of tableNames) {
     const { rows } = await sql`select from ${sql.table(name)} limit 1`.execute(db.withoutPlugins());
     if (rows.length > 0) {
-      throw createOtherContentError();
+      return true;
     }
+  }
+  return false;
+}
+
+async function listTableNames(db: Database, schemaName: string): Promise<string[]> {
+  const tables = await db.introspection.getTables();
+  return tables.filter(table => table.schema === schemaName).map(table => table.name);
+}
+
+/** A seeded database that a chain has started to use has accounts, or stores or products of its own. */
+async function isInUse(db: Database): Promise<boolean> {
+  const rows = await db
+    .selectFrom('store')
+    .select('id')
+    .unionAll(db.selectFrom('product').select('id'))
+    .execute();
+  return rows.some(row => !isDemoId(row.id)) || hasRows(db, ['member', 'staff', 'till_key']);
+}
+
+async function assertEmptyOrOnlySeeded(db: Database): Promise<void> {
+  const isSeeded = (await listTableNames(db, 'demo')).length > 0;
+  const hasOtherContent = isSeeded
+    ? await isInUse(db)
+    : await hasRows(db, await listTableNames(db, 'public'));
+  if (hasOtherContent) {
+    throw createOtherContentError();
   }
 }
 
-/** Creates and migrates the database as needed. Refuses one that holds a real chain. */
+/** Only `npm run dev` creates demo.clock, so a database that has it holds no real chain. */
+async function assertDisposable(db: Database): Promise<void> {
+  if (!(await listTableNames(db, 'demo')).includes('clock')) {
+    await assertEmptyOrOnlySeeded(db);
+  }
+}
+
+/** For `npm run seed`. Creates and migrates the database as needed. */
+export async function openSeedDatabase(databaseUrl: string): Promise<Database> {
+  const db = await connectOrCreateDatabase(databaseUrl);
+  await assertEmptyOrOnlySeeded(db);
+  await migrateDatabase(db);
+  await sql`
+    create schema if not exists demo;
+    create table if not exists demo.seed_marker ()
+  `.execute(db);
+  return db;
+}
+
+/** For `npm run dev`. Creates and migrates the database as needed. */
 export async function openDemoDatabase(databaseUrl: string): Promise<Database> {
   const db = await connectOrCreateDatabase(databaseUrl);
-  await assertEmptyOrDemoDatabase(db);
+  await assertDisposable(db);
   await migrateDatabase(db);
   await sql`
     create schema if not exists demo;
@@ -54,19 +95,6 @@ export async function openDemoDatabase(databaseUrl: string): Promise<Database> {
 
 export async function resetDemoDatabase(databaseUrl: string): Promise<void> {
   const db = await connectOrCreateDatabase(databaseUrl);
-  await assertEmptyOrDemoDatabase(db);
-  await db.destroy();
+  await assertDisposable(db).finally(() => db.destroy());
   await dropDatabase(databaseUrl);
-}
-
-/** Refuses a demo database to which editors have since added stores or products. */
-export async function assertOnlyDemoContent(db: Database): Promise<void> {
-  const rows = await db
-    .selectFrom('store')
-    .select('id')
-    .unionAll(db.selectFrom('product').select('id'))
-    .execute();
-  if (!rows.every(row => isDemoId(row.id))) {
-    throw createOtherContentError();
-  }
 }
