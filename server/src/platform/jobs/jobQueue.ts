@@ -3,10 +3,15 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 
 import { connectDatabase, type Database } from '../database/connection';
-import { startPollingWorker, type Worker } from './worker';
+import { JOB_EXPIRY_SECONDS, startPollingWorker, type Worker } from './worker';
 
 // The delay doubles from one second, so the last retry comes after about a day and a half.
-const RETRY_POLICY = { retryLimit: 17, retryDelay: 1, retryBackoff: true, expireInSeconds: 45 };
+const RETRY_POLICY = {
+  retryLimit: 17,
+  retryDelay: 1,
+  retryBackoff: true,
+  expireInSeconds: JOB_EXPIRY_SECONDS,
+};
 
 export interface JobQueue {
   /** Queues one job per id in `transaction`, so that the jobs exist only if it commits. */

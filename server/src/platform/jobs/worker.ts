@@ -7,8 +7,13 @@ import type { Logger } from 'pino';
 
 const BATCH_SIZE = 25;
 /** Leaves most of the connection pool, and of the event loop, to requests. */
-const MAX_CONCURRENT_JOBS = 5;
+export const MAX_CONCURRENT_JOBS = 5;
 const POLLING_INTERVAL_MS = 500;
+
+/** A job that is not completed this long after its fetch is retried. */
+export const JOB_EXPIRY_SECONDS = 45;
+/** A job that started later could expire while it runs, and so run twice. */
+export const MAX_START_DELAY_MS = 10_000;
 
 interface WorkerOptions {
   boss: PgBoss;
@@ -30,9 +35,7 @@ export function startPollingWorker({ boss, logger, name, run }: WorkerOptions): 
   const stopController = new AbortController();
   const { signal } = stopController;
 
-  /** Resolves to the number of jobs that ran. */
-  async function runBatch(): Promise<number> {
-    const jobs = await boss.fetch<{ id: string }>(name, { batchSize: BATCH_SIZE });
+  async function runJobs(jobs: PgBoss.Job<{ id: string }>[]): Promise<void> {
     const completedJobIds: string[] = [];
     const failedJobIds: string[] = [];
 
@@ -46,14 +49,24 @@ export function startPollingWorker({ boss, logger, name, run }: WorkerOptions): 
       }
     }
 
-    for (const concurrentJobs of chunk(jobs, MAX_CONCURRENT_JOBS)) {
-      await Promise.all(concurrentJobs.map(runJob));
-    }
+    await Promise.all(jobs.map(runJob));
     if (completedJobIds.length > 0) {
       await boss.complete(name, completedJobIds);
     }
     if (failedJobIds.length > 0) {
       await boss.fail(name, failedJobIds);
+    }
+  }
+
+  /** Resolves to the number of jobs fetched. Those that it has no time to start expire. */
+  async function runBatch(): Promise<number> {
+    const jobs = await boss.fetch<{ id: string }>(name, { batchSize: BATCH_SIZE });
+    const startDeadline = Date.now() + MAX_START_DELAY_MS;
+    for (const concurrentJobs of chunk(jobs, MAX_CONCURRENT_JOBS)) {
+      if (Date.now() > startDeadline) {
+        break;
+      }
+      await runJobs(concurrentJobs);
     }
     return jobs.length;
   }
