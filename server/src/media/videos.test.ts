@@ -19,6 +19,16 @@ function createVideoContent({ brand = 'isom', codecBox = 'avcC' } = {}) {
   return Buffer.concat([createBox('ftyp', brand), createBox(codecBox, '')]);
 }
 
+function createVideoWithTrack(handlerType) {
+  const handler = createBox('hdlr', '\0'.repeat(8) + handlerType);
+  const movie = createBox('moov', createBox('trak', createBox('mdia', handler)));
+  return Buffer.concat([createVideoContent(), movie]);
+}
+
+it('accepts a video with a sound track', async () => {
+  expect(await storeVideo(mediaDirectory, createVideoWithTrack('soun'))).toMatch(/^video-/);
+});
+
 it('serves byte ranges of a video, which iOS requires', async () => {
   const key = await storeVideo(mediaDirectory, createVideoContent());
   const { body } = await server.guest.call(mediaRoutes.getMediaUrl, { params: { key } });
@@ -68,6 +78,7 @@ it.each([
   ['an empty file', Buffer.alloc(0)],
   ['a QuickTime file', createVideoContent({ brand: 'qt  ' })],
   ['an HEVC video', createVideoContent({ codecBox: 'hvcC' })],
+  ['a video with a data track', createVideoWithTrack('meta')],
 ])('refuses %s', async (_description, content) => {
   await expect(storeVideo(mediaDirectory, content)).rejects.toMatchObject({
     code: 'unsupported_video',

@@ -12,7 +12,7 @@ import {
 import sharp from 'sharp';
 
 import { HttpError } from '../http/httpError';
-import { eraseMp4Metadata, isH264Mp4 } from './mp4';
+import { eraseMp4Metadata, hasDataTrack, isH264Mp4 } from './mp4';
 
 // The largest comes last, since its file marks the picture as complete.
 const RENDITION_ORDER: ImageSize[] = ['small', 'medium', 'large'];
@@ -64,6 +64,13 @@ export async function storeImage(mediaDirectory: string, content: Buffer): Promi
 export async function storeVideo(mediaDirectory: string, content: Buffer): Promise<string> {
   if (!isH264Mp4(content)) {
     throw new HttpError(422, 'unsupported_video', 'Export the video as an MP4 file with H.264.');
+  }
+  if (hasDataTrack(content)) {
+    throw new HttpError(
+      422,
+      'unsupported_video',
+      'This video has a data or subtitle track, which can say where it was filmed. Export it again with only the picture and the sound.',
+    );
   }
   const key = `video-${hashContent(content)}`;
   if (!hasMedia(mediaDirectory, key)) {
