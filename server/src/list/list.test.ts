@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, SECOND_MS } from '@punnet/domain/calendar';
@@ -8,6 +9,7 @@ import { createTestMember } from '../../test/factories';
 import { TEST_START_TIME } from '../../test/testClock';
 import { setUpTestServer } from '../../test/testServer';
 import { listFeature } from './feature';
+import { listAllItems, MAX_TOMBSTONE_COUNT } from './listItems';
 
 const server = await setUpTestServer();
 const milk = createItem('Milk');
@@ -178,4 +180,18 @@ it("includes the list in a member's data", async () => {
   expect(await listFeature.exportMemberData(server.context, member.memberId)).toMatchObject({
     shoppingList: [milk],
   });
+});
+
+it('keeps only the latest MAX_TOMBSTONE_COUNT tombstones', async () => {
+  await sql`
+    insert into list_item (member_id, id, text, checked, deleted, updated_at)
+    select ${member.memberId}, gen_random_uuid(), 'Old', false, true, ${getTimestamp(-DAY_MS)}
+    from generate_series(1, ${MAX_TOMBSTONE_COUNT})
+  `.execute(server.db);
+
+  await syncItems([{ ...milk, deleted: true }]);
+
+  const storedItems = await listAllItems(server.db, member.memberId);
+  expect(storedItems).toHaveLength(MAX_TOMBSTONE_COUNT);
+  expect(storedItems.at(-1).id).toBe(milk.id);
 });

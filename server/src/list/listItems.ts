@@ -15,6 +15,9 @@ import type { Database } from '../platform/database/connection';
 import type { DB } from '../platform/database/schema.generated';
 import { HttpError } from '../platform/http/httpError';
 
+/** Several years of shopping. It bounds what one member can store. */
+export const MAX_TOMBSTONE_COUNT = 10_000;
+
 function convertRow({ memberId: _memberId, ...row }: Selectable<DB['listItem']>): ServerListItem {
   return { ...row, updatedAt: row.updatedAt.toISOString() };
 }
@@ -70,6 +73,21 @@ async function upsertItems(db: Database, memberId: string, items: ServerListItem
     .execute();
 }
 
+async function deleteOldestTombstones(db: Database, memberId: string): Promise<void> {
+  const oldestIds = db
+    .selectFrom('listItem')
+    .select('id')
+    .where('memberId', '=', memberId)
+    .where('deleted', '=', true)
+    .orderBy('updatedAt', 'desc')
+    .offset(MAX_TOMBSTONE_COUNT);
+  await db
+    .deleteFrom('listItem')
+    .where('memberId', '=', memberId)
+    .where('id', 'in', oldestIds)
+    .execute();
+}
+
 function countLiveItems(items: ListItem[]): number {
   return items.filter(item => !item.deleted).length;
 }
@@ -103,6 +121,9 @@ export function syncList(
     }
     if (acceptedItems.length > 0) {
       await upsertItems(transaction, memberId, acceptedItems);
+    }
+    if (acceptedItems.some(item => item.deleted)) {
+      await deleteOldestTombstones(transaction, memberId);
     }
     return sortBy(mergedItems, 'id');
   });
