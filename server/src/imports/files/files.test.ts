@@ -85,6 +85,11 @@ test.each([
   ['a repeated column', Buffer.from(`${OFFER_HEADER},Price`), 'Two columns are named price'],
   ['an unclosed quote', Buffer.from(`${CLEAN_FILE}"4450`), 'isn’t closed'],
   ['an extra cell', Buffer.from(`${OFFER_HEADER}\n${ROW},LYO1`), 'more cells than the header'],
+  [
+    'a price split at its comma',
+    Buffer.from(CLEAN_FILE.replace('4.20', '4,20')),
+    'more cells than the header',
+  ],
   ['20,001 rows', Buffer.from(CLEAN_FILE + '1\n'.repeat(20_000)), 'more than 20,000 rows'],
   ['a million empty rows', Buffer.from(CLEAN_FILE + ',,,,,,\n'.repeat(1e6)), 'empty rows included'],
   ['11 MB', Buffer.alloc(11 * 2 ** 20), 'larger than 10 MB'],

@@ -14,6 +14,8 @@ import {
 import { createCell, hasText, type Sheet } from './sheet';
 import { isZipArchive, readXlsxSheets } from './xlsx';
 
+const SPLIT_PRICE_PATTERN = /(^|\t)\p{Sc}? ?\d{1,3}\t\d{1,2} ?\p{Sc}?\t/u;
+
 export interface TableRow {
   rowNumber: number;
   /** By column name. A column that the file lacks has no entry. */
@@ -46,8 +48,18 @@ function selectSheet(sheets: Sheet[], layout: TableLayout): Sheet & { header: He
   return sheet;
 }
 
+/** An empty surplus cell is only a trailing separator, unless a price such as 4,20 was split. */
+function hasSurplusCells(cells: Cell[], header: Header): boolean {
+  const surplusCells = cells.slice(header.headings.length);
+  if (surplusCells.length === 0) {
+    return false;
+  }
+  const rowText = cells.map(cell => cell.text).join('\t');
+  return surplusCells.some(hasText) || SPLIT_PRICE_PATTERN.test(rowText);
+}
+
 function buildTableRow(rowNumber: number, cells: Cell[], header: Header): TableRow {
-  if (cells.slice(header.headings.length).some(hasText)) {
+  if (hasSurplusCells(cells, header)) {
     throw new FileError(
       'This row has more cells than the header. Put quotation marks around a value that contains the separator, like "4,20".',
       rowNumber,
