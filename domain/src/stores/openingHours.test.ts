@@ -75,3 +75,11 @@ it('lists only the exceptions after the week, in date order', () => {
 
   expect(days.map(day => day.date)).toEqual(['2027-12-31', '2028-05-01']);
 });
+
+it('gives a 24-hour store no closing time', () => {
+  const hours = [1, 2, 3, 4, 5, 6, 7].map(day => ({ day, open: '00:00', close: '00:00' }));
+
+  const status = getOpeningStatus({ hours, exceptions: [], timeZone: 'UTC' }, '2027-01-06T22:00Z');
+
+  expect(status).toEqual({ kind: 'open', closesAt: null });
+});

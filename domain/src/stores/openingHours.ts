@@ -23,7 +23,8 @@ export interface DayHours {
 }
 
 export type OpeningStatus =
-  | { kind: 'open'; closesAt: string }
+  // `closesAt` is null when another range starts as the current one ends.
+  | { kind: 'open'; closesAt: string | null }
   | { kind: 'opensLater'; opensAt: string }
   | { kind: 'closedToday'; nextOpening: Opening | null };
 
@@ -57,6 +58,16 @@ function isOvernight(range: TimeRange): boolean {
   return range.close <= range.open;
 }
 
+function findClosingTime(
+  schedule: StoreSchedule,
+  openingDate: string,
+  range: TimeRange,
+): string | null {
+  const closingDate = isOvernight(range) ? addDays(openingDate, 1) : openingDate;
+  const staysOpen = getRangesOnDate(schedule, closingDate).some(({ open }) => open === range.close);
+  return staysOpen ? null : range.close;
+}
+
 function findOpeningAfter(schedule: StoreSchedule, startDate: string): Opening | null {
   for (let dayCount = 1; dayCount <= NEXT_OPENING_SEARCH_DAYS; dayCount++) {
     const date = addDays(startDate, dayCount);
@@ -72,13 +83,19 @@ export function getOpeningStatus(schedule: StoreSchedule, now: Instant): Opening
   const today = getLocalDate(now, schedule.timeZone);
   const time = formatInstant(now, 'time', schedule.timeZone);
   const todayRanges = getRangesOnDate(schedule, today);
-  const yesterdayRanges = getRangesOnDate(schedule, addDays(today, -1));
+  const yesterday = addDays(today, -1);
+  const yesterdayRanges = getRangesOnDate(schedule, yesterday);
 
-  const currentRange =
-    todayRanges.find(range => range.open <= time && (time < range.close || isOvernight(range))) ??
-    yesterdayRanges.find(range => isOvernight(range) && time < range.close);
-  if (currentRange) {
-    return { kind: 'open', closesAt: currentRange.close };
+  const todayRange = todayRanges.find(
+    range => range.open <= time && (time < range.close || isOvernight(range)),
+  );
+  if (todayRange) {
+    return { kind: 'open', closesAt: findClosingTime(schedule, today, todayRange) };
+  }
+
+  const overnightRange = yesterdayRanges.find(range => isOvernight(range) && time < range.close);
+  if (overnightRange) {
+    return { kind: 'open', closesAt: findClosingTime(schedule, yesterday, overnightRange) };
   }
 
   const laterRange = todayRanges.find(range => range.open > time);

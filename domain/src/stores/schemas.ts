@@ -56,12 +56,17 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+// Coercion would read an empty parameter as 0.
+function parseCoordinateParameter(parameter: string | number | undefined): number | undefined {
+  return parameter === undefined || parameter === '' ? undefined : Number(parameter);
+}
+
 /** Query parameters that say where the caller is. */
 export const locationQuerySchema = z
   .object({
     postcode: createTextSchema(12).optional(),
-    lat: z.coerce.number<number>().pipe(latitudeSchema).optional(),
-    lng: z.coerce.number<number>().pipe(longitudeSchema).optional(),
+    lat: z.preprocess(parseCoordinateParameter, latitudeSchema.optional()).optional(),
+    lng: z.preprocess(parseCoordinateParameter, longitudeSchema.optional()).optional(),
   })
   .refine(
     query => (query.lat === undefined) === (query.lng === undefined),

@@ -105,3 +105,7 @@ it('refuses to count the offers of an unknown store', async () => {
 
   expect(response.status).toBe(404);
 });
+
+it('reads empty coordinates as no position', async () => {
+  expect(await listStores({ lat: '', lng: '' })).toEqual(await listStores({}));
+});

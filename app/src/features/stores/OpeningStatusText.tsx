@@ -9,7 +9,7 @@ import { useServerTime } from '../../services/useServerTime';
 export function formatOpeningStatus(status: OpeningStatus, t: TFunction): string {
   switch (status.kind) {
     case 'open':
-      return t('stores.openUntil', { time: status.closesAt });
+      return status.closesAt ? t('stores.openUntil', { time: status.closesAt }) : t('stores.open');
     case 'opensLater':
       return t('stores.opensAt', { time: status.opensAt });
     case 'closedToday':

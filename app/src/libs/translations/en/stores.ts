@@ -24,6 +24,7 @@ export const stores = {
   missingMessage: 'It may have closed or moved.',
   showAll: 'See all stores',
   distance: '{{distance}}\u00A0km',
+  open: 'Open',
   openUntil: 'Open until {{time}}',
   opensAt: 'Opens at {{time}}',
   closedToday: 'Closed today',
