@@ -56,7 +56,11 @@ export async function reallocateUncollectablePrizes(context: ServerContext): Pro
   for (const { id, drawId, rewardId } of claims) {
     await context.db.transaction().execute(async transaction => {
       const draw = await lockDraw(transaction, drawId);
-      if (await withdrawReward(transaction, rewardId)) {
+      // The card may have been unblocked since `claims` was read.
+      const { isEligible } = await selectCandidates(transaction)
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow();
+      if (!isEligible && (await withdrawReward(transaction, rewardId))) {
         // Undoes the claim. The allocation then forfeits the offer like any other.
         await transaction
           .updateTable('drawCandidate')

@@ -1,4 +1,5 @@
 import { cardRoutes } from '@punnet/domain/card';
+import { privacyRoutes } from '@punnet/domain/privacy';
 import { receiptRoutes } from '@punnet/domain/receipts';
 import countBy from 'lodash/countBy.js';
 import times from 'lodash/times.js';
@@ -70,10 +71,7 @@ describe('a refusal', () => {
   });
 
   it("treats a deleted member's card as unknown", async () => {
-    await server.db
-      .updateTable('member')
-      .set({ deletionRequestedAt: server.clock.now() })
-      .execute();
+    await member.call(privacyRoutes.deleteAccount);
 
     expect((await postSale()).body.code).toBe('unknown_card');
   });

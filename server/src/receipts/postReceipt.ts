@@ -46,9 +46,11 @@ function findContentError(receipt: TillReceipt, now: Date): HttpError | undefine
 async function createCardError(db: Database, cardNumber: string): Promise<HttpError> {
   const blockedCard = await db
     .selectFrom('card')
-    .select('id')
-    .where('id', '=', selectCardIdByNumber(cardNumber))
-    .where('status', '=', 'blocked')
+    .innerJoin('member', 'member.id', 'card.memberId')
+    .select('card.id')
+    .where('card.id', '=', selectCardIdByNumber(cardNumber))
+    .where('card.status', '=', 'blocked')
+    .where('member.deletionRequestedAt', 'is', null)
     .executeTakeFirst();
   return blockedCard
     ? new HttpError(422, CARD_BLOCKED, 'cardNumber belongs to a blocked card.', 'cardNumber')

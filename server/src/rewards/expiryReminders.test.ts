@@ -39,6 +39,14 @@ it('lists rewards that expire together in one message', async () => {
   expect(messages[0].text).toContain('€2 voucher');
 });
 
+it('names the store at which a prize waits', async () => {
+  await createTestReward(server, member, { storeName: 'Croix-Rousse', expiresOn: '2027-01-31' });
+
+  const [message] = await runTasksAt('2027-01-28T08:00:00Z');
+
+  expect(message.text).toContain('Collect it at Croix-Rousse');
+});
+
 it('catches up after downtime while the reward is valid', async () => {
   expect(await runTasksAt('2027-01-31T12:00:00Z')).toHaveLength(1);
 });

@@ -15,10 +15,17 @@ const NOTICE_DAYS = 3;
 const SEND_TIME = '09:00';
 const QUEUE_BATCH_SIZE = 1000;
 
+function describeRedemption({ storeName, isAutomatic }: Reward): string {
+  if (storeName) {
+    return `Collect it at ${storeName}`;
+  }
+  return isAutomatic ? 'Applied automatically at checkout' : 'Ask for it at the checkout';
+}
+
 function formatRewardRow(reward: Reward): MailRow {
   return {
     title: reward.title,
-    detail: reward.isAutomatic ? 'Applied automatically at checkout' : 'Ask for it at the checkout',
+    detail: describeRedemption(reward),
     value: `Until ${formatDate(reward.expiresAt, 'dayMonth')}`,
   };
 }
@@ -40,7 +47,7 @@ export const sendExpiryReminderJob: Job = {
       topic: 'rewards',
       subject: rows.length === 1 ? 'Your reward expires soon' : 'Your rewards expire soon',
       heading: 'Don’t miss out',
-      paragraphs: ['There’s still time. Show your card in any store by the end of the last day.'],
+      paragraphs: ['There’s still time. Show your card by the end of the last day.'],
       rows,
     });
   },
