@@ -29,7 +29,7 @@ import { runDueDraws } from '@punnet/server/draws/drawing';
 import { createUnsubscribeUrl } from '@punnet/server/members/unsubscribeLink';
 import { storeVideo } from '@punnet/server/platform/media/mediaStore';
 import { resolveProjectPath } from '@punnet/server/platform/paths';
-import { createTestDraw } from '@punnet/server/test/drawFactories';
+import { createTestDraw, TEST_DRAW } from '@punnet/server/test/drawFactories';
 import {
   createTestMember,
   createTestProduct,
@@ -224,7 +224,9 @@ async function listContentFactories(server: TestServer): Promise<RouteFactories>
   };
 
   const createQuiz: RequestFactory = async () => {
-    const body = { ...omit(quiz, 'id'), drawId: await createTestDraw(server) };
+    // No two quizzes may close at the same time.
+    const closesAt = new Date(Date.parse(TEST_DRAW.closesAt) + Number(uniqueId())).toISOString();
+    const body = { ...omit(quiz, 'id'), drawId: await createTestDraw(server, { closesAt }) };
     return { caller: editor, input: { body } };
   };
 

@@ -14,6 +14,18 @@ interface OfficeFixtures {
   inspectOfficePage: (name: string) => Promise<void>;
 }
 
+/** Grows the viewport, because `fullPage` draws sticky bars and backdrops in the middle of the page. */
+async function saveScreenshot(page: Page, name: string): Promise<void> {
+  const viewport = page.viewportSize() ?? OFFICE_VIEWPORT;
+  const height = await page.evaluate(() => document.documentElement.scrollHeight);
+  await page.setViewportSize({ ...viewport, height });
+  await page.screenshot({
+    path: `${SCREENSHOT_DIRECTORY}/office-${name}.png`,
+    animations: 'disabled',
+  });
+  await page.setViewportSize(viewport);
+}
+
 export const test = base.extend<OfficeFixtures>({
   async office({ context, server }, use) {
     const { sessionToken } = await createTestStaff(server, 'admin');
@@ -30,10 +42,11 @@ export const test = base.extend<OfficeFixtures>({
   async inspectOfficePage({ office }, use, { project }) {
     await use(async name => {
       await expect(office.getByRole('progressbar')).toHaveCount(0);
-      const path =
-        project.name === 'screenshots' ? `${SCREENSHOT_DIRECTORY}/office-${name}.png` : undefined;
-      // This also completes the transitions, during which contrast is too low.
-      await office.screenshot({ path, fullPage: Boolean(path), animations: 'disabled' });
+      if (project.name === 'screenshots') {
+        await saveScreenshot(office, name);
+      }
+      // Completes the transitions, during which contrast is too low.
+      await office.screenshot({ animations: 'disabled' });
       await expectAccessiblePage(office, name);
     });
   },

@@ -7,6 +7,7 @@ import { defineResourceRoutes } from './resource';
 const officeOfferSchema = offerSchema.omit({ product: true }).extend({
   productCode: z.string(),
   productName: z.string(),
+  productUnit: offerSchema.shape.product.shape.unit,
   imageKey: z.string().nullable(),
   isProductArchived: z.boolean(),
   storeNames: z.array(z.string()),

@@ -17,6 +17,7 @@ const warningSchema = z.object({
     'noProducts',
     'noOffersToday',
     'noOffersNextMonday',
+    'noContestNextWeek',
     'noDrawNextWeek',
     'noQuizNextWeek',
     'noTillKey',

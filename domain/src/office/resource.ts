@@ -22,8 +22,8 @@ const pageQuerySchema = z.object({
   q: searchTextSchema.default(''),
 });
 
-const versionSchema = z.object({ version: z.string().max(64) });
-const updateQuerySchema = versionSchema.partial();
+export const versionSchema = z.object({ version: z.string().max(64) });
+export const updateQuerySchema = versionSchema.partial();
 
 /** An update that sends `version` is refused with STALE_VERSION if the record has since changed. */
 export type Versioned<Entity> = Entity & z.infer<typeof versionSchema>;

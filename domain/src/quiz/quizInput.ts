@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { centsSchema, createTextSchema, idSchema } from '../api';
+import { createTextSchema, idSchema } from '../api';
+import { rewardValueInputSchema, validityDaysInputSchema } from '../rewards/inputSchemas';
 import { CHOICE_COUNT, choiceIndexSchema, QUESTION_COUNT } from './schemas';
 
 export const DEFAULT_PASS_SCORE = 7;
-const MAX_REWARD_VALIDITY_DAYS = 365;
 
 /** Ignores empty choices, which have an error of their own. */
 function areChoicesDistinct(choices: string[]): boolean {
@@ -33,8 +33,8 @@ export const quizInputSchema = z.object({
   /** The voucher that every pass earns. */
   reward: z
     .object({
-      valueCents: centsSchema.min(1),
-      validityDays: z.int().min(1).max(MAX_REWARD_VALIDITY_DAYS),
+      valueCents: rewardValueInputSchema,
+      validityDays: validityDaysInputSchema,
     })
     .nullable(),
   questions: z

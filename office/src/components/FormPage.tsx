@@ -83,6 +83,8 @@ function RecordForm({
   const getResourceLabel = useGetResourceLabel();
   const getRecordTitle = useGetRecordRepresentation(resource);
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+  // New defaults, such as the next week's dates, would reset what the editor has typed.
+  const [initialValues] = useState(defaultValues);
 
   return (
     <Box sx={{ maxWidth: 960 }}>
@@ -93,7 +95,7 @@ function RecordForm({
       >
         <Form
           resolver={createResolver(schema)}
-          defaultValues={defaultValues}
+          defaultValues={initialValues}
           warnWhenUnsavedChanges
           noValidate
         >

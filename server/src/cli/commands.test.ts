@@ -12,12 +12,19 @@ import { tillKeyCommand } from './tillKeyCommand';
 const server = await setUpTestServer();
 
 beforeEach(() => {
-  vi.spyOn(console, 'log').mockReturnValue();
+  vi.spyOn(console, 'log').mockClear().mockReturnValue();
   vi.spyOn(console, 'error').mockReturnValue();
 });
 
 function runCommand(command, ...args) {
   return command.run(args, run => run(server.context));
+}
+
+async function writePriceChangeFile() {
+  await createTestProduct(server, { code: '4450' });
+  const filePath = path.join(server.context.settings.mediaDirectory, 'products.csv');
+  await writeFile(filePath, 'code,price\n4450,1.99');
+  return filePath;
 }
 
 function selectChanges() {
@@ -38,10 +45,22 @@ it('logs a new till key', async () => {
   expect(await selectChanges()).toMatchObject([{ resource: 'till-keys' }]);
 });
 
+it('prints only the key on the standard output of till-key', async () => {
+  await runCommand(tillKeyCommand, (await createTestStore(server)).code);
+
+  expect(console.log.mock.calls).toEqual([[expect.stringMatching(/^till_\S+$/)]]);
+});
+
+it('prints one JSON object for each row of a dry run', async () => {
+  await runCommand(importCommand, 'products', await writePriceChangeFile(), '--dry-run');
+
+  expect(console.log.mock.calls.map(([line]) => JSON.parse(line))).toMatchObject([
+    { row: 2, status: 'changed', priceCents: 199 },
+  ]);
+});
+
 it('logs only the import that changes something', async () => {
-  await createTestProduct(server, { code: '4450' });
-  const filePath = path.join(server.context.settings.mediaDirectory, 'products.csv');
-  await writeFile(filePath, 'code,price\n4450,1.99');
+  const filePath = await writePriceChangeFile();
 
   await runCommand(importCommand, 'products', filePath, '--dry-run');
   await runCommand(importCommand, 'products', filePath);

@@ -19,6 +19,7 @@ async function selectOfficeOffers(
     .select([
       'product.code as productCode',
       'product.name as productName',
+      'product.unit as productUnit',
       'product.isArchived as isProductArchived',
       'product.department',
       'product.imageKey',

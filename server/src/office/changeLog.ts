@@ -32,24 +32,28 @@ export async function recordChange(
     .returning('id')
     .executeTakeFirstOrThrow();
   if (member) {
+    const cardNumber = transaction
+      .selectFrom('card')
+      .select('number')
+      .where('memberId', '=', member.id);
     await transaction
       .insertInto('staffChangeMember')
-      .values({ changeId, memberId: member.id, reason: member.reason })
+      .values({ changeId, memberId: member.id, reason: member.reason, cardNumber })
       .execute();
   }
 }
 
 export async function listChanges(db: Database, query: ListQuery): Promise<ListPage<LoggedChange>> {
-  const searchText = sql`concat_ws(' ', staff_email, summary, card.number)`;
+  const isMatch = sql<boolean>`(
+    strpos(lower(staff_email || ' ' || summary), lower(${query.q})) > 0
+    or strpos(card_number, replace(${query.q}, ' ', '')) > 0
+  )`;
   const changes = db
     .selectFrom('staffChange as change')
     .leftJoin('staffChangeMember as subject', 'subject.changeId', 'change.id')
-    .leftJoin('card', 'card.memberId', 'subject.memberId')
     .selectAll('change')
-    .select(['subject.reason', 'card.number as cardNumber'])
-    .$if(query.q !== '', builder =>
-      builder.where(sql<boolean>`strpos(lower(${searchText}), lower(${query.q})) > 0`),
-    )
+    .select(['subject.reason', 'subject.cardNumber'])
+    .$if(query.q !== '', builder => builder.where(isMatch))
     .orderBy('change.id', query.order);
   const { items, hasNextPage } = await selectListPage(changes, query);
   return {

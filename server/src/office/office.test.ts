@@ -1,3 +1,4 @@
+import { formatCardNumber } from '@punnet/domain/card';
 import { officeChangeRoutes, officeOverviewRoutes, officeStoreRoutes } from '@punnet/domain/office';
 import { tillRoutes } from '@punnet/domain/till';
 import { sql } from 'kysely';
@@ -13,6 +14,7 @@ import { createTestReward, postTestReceipt, scanTestCard } from '../../test/sale
 import { startServerProcess } from '../../test/serverProcess';
 import { createTestStaff } from '../../test/staffFactories';
 import { setUpTestServer, TEST_ENVIRONMENT } from '../../test/testServer';
+import { replaceCard } from '../card/cards';
 import { recordChange } from './changeLog';
 
 const server = await setUpTestServer();
@@ -118,6 +120,20 @@ describe('the change log', () => {
     expect(body.name).toBe('Old name');
   });
 
+  it('finds a change by the formatted number of a card that has since been replaced', async () => {
+    const { memberId, cardId, cardNumber } = await createTestMember(server);
+    await recordChange(
+      server.db,
+      { summary: 'Blocked a card', member: { id: memberId } },
+      { staffEmail: admin.email, resource: 'members', createdAt: server.clock.now() },
+    );
+    await replaceCard(server.db, cardId);
+
+    const { items } = await listChanges({ q: formatCardNumber(cardNumber) });
+
+    expect(items).toMatchObject([{ summary: 'Blocked a card', cardNumber }]);
+  });
+
   it('loses the card and the reason, but keeps the entry, when a member is purged', async () => {
     const { memberId, cardNumber } = await createTestMember(server);
     await recordChange(
@@ -185,6 +201,7 @@ describe('the front page', () => {
     expect(codes).toEqual([
       'noStores',
       'noProducts',
+      'noContestNextWeek',
       'noDrawNextWeek',
       'noQuizNextWeek',
       'noPostcodes',

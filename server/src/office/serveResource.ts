@@ -1,14 +1,14 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
-import { type ListPage, type ResourceRoutes, STALE_VERSION } from '@punnet/domain/office';
-import { sql } from 'kysely';
+import type { ListPage, ResourceRoutes } from '@punnet/domain/office';
 import get from 'lodash/get.js';
 import isEqual from 'lodash/isEqual.js';
 
 import type { Database } from '../platform/database/connection';
-import { createNotFoundError, HttpError } from '../platform/http/httpError';
+import { createNotFoundError } from '../platform/http/httpError';
 import type { Change } from './changeLog';
 import type { OfficeRouter } from './officeRouter';
+import { assertRecordVersion, getRecordVersion, lockRecord } from './recordVersions';
 
 interface RecordSource<Entity> {
   /** Names the kind of record in the change log and in errors, such as `store`. */
@@ -36,27 +36,6 @@ async function getRecord<Entity>(
   const record = await source.find(db, id);
   if (!record) {
     throw createNotFoundError(source.noun);
-  }
-  return record;
-}
-
-/** A hash of the content, so that a change made by an import counts too. */
-function getRecordVersion(record: object): string {
-  return hash('sha256', JSON.stringify(record));
-}
-
-/** Reads a record that no other editor can update until `transaction` ends. */
-async function lockRecord<Entity extends object>(
-  transaction: Database,
-  source: RecordSource<Entity>,
-  { id, version }: { id: string; version?: string },
-): Promise<Entity> {
-  // An advisory lock, because a record can span several tables.
-  await sql`select pg_advisory_xact_lock(hashtext(${id}))`.execute(transaction);
-  const record = await getRecord(transaction, source, id);
-  if (version !== undefined && version !== getRecordVersion(record)) {
-    const message = `Someone else has changed this ${source.noun} since you opened it.`;
-    throw new HttpError(409, STALE_VERSION, message);
   }
   return record;
 }
@@ -98,7 +77,9 @@ export function serveUndeletableResource<
   });
 
   office.handleWrite(routes.update, async (transaction, { params, query, body }) => {
-    const previous = await lockRecord(transaction, repository, { ...params, ...query });
+    await lockRecord(transaction, params.id);
+    const previous = await getRecord(transaction, repository, params.id);
+    assertRecordVersion(previous, query.version, repository.noun);
     await repository.save(transaction, { ...body, id: previous.id }, previous);
     const record = await getRecord(transaction, repository, previous.id);
     const changedFields = Object.keys(body).filter(

@@ -1,4 +1,5 @@
 import { addDays, getInstantAt, getWeekStart } from '@punnet/domain/calendar';
+import type { DrawKind } from '@punnet/domain/draws';
 import type { StaffRole, Warning } from '@punnet/domain/office';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -42,6 +43,10 @@ function buildStoreOffersQuery(date: string): RawBuilder<unknown> {
       and (store_ids = '{}' or store.id = any(store_ids))`;
 }
 
+function buildOpenDrawsQuery(kind: DrawKind, instant: Date): RawBuilder<unknown> {
+  return sql`select id from draw where kind = ${kind} and ${instant} between opens_at and closes_at`;
+}
+
 /** What is missing that `role` can provide, in the order in which to set up a chain. */
 export async function listWarnings(context: ServerContext, role: StaffRole): Promise<Warning[]> {
   const { db, settings } = context;
@@ -49,8 +54,7 @@ export async function listWarnings(context: ServerContext, role: StaffRole): Pro
   const nextMonday = addDays(getWeekStart(today), 7);
   // A draw that closes early in the week is the end of the previous week's.
   const nextMidweek = getInstantAt(addDays(nextMonday, 3), '12:00', settings.chain.timeZone);
-  const nextDrawQuery = sql`
-    select id from draw where kind = 'weekly' and ${nextMidweek} between opens_at and closes_at`;
+  const nextDrawQuery = buildOpenDrawsQuery('weekly', nextMidweek);
   const tillKeyQuery = sql`select from till_key where store_id = store.id`;
 
   return [
@@ -58,6 +62,7 @@ export async function listWarnings(context: ServerContext, role: StaffRole): Pro
     await checkChain(db, 'noProducts', sql`select from product where not is_archived`),
     await checkStores(db, 'noOffersToday', buildStoreOffersQuery(today)),
     await checkStores(db, 'noOffersNextMonday', buildStoreOffersQuery(nextMonday)),
+    await checkChain(db, 'noContestNextWeek', buildOpenDrawsQuery('basket', nextMidweek)),
     await checkChain(db, 'noDrawNextWeek', nextDrawQuery),
     await checkChain(
       db,

@@ -110,6 +110,15 @@ describe('tips coverage', () => {
     );
   });
 
+  it('offers no code that different items share', async () => {
+    await postLines([
+      { code: '9999', label: 'KALE' },
+      { code: '9999', label: 'JUICE' },
+    ]);
+
+    expect(await listUnmatchedLines()).toMatchObject([{ code: null }, { code: null }]);
+  });
+
   it('groups scale barcodes by their item digits', async () => {
     await postLines([
       { code: '2123456001234', label: 'BRIE' },

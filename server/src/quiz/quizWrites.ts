@@ -77,6 +77,16 @@ export async function updateQuiz(db: Database, quizId: string, input: QuizInput)
     .catch(rethrowAsHttpError);
 }
 
+/** Vouchers that were already given stay valid. */
+export function removeQuizReward(db: Database, quizId: string): Promise<{ title: string }> {
+  return db
+    .updateTable('quiz')
+    .set({ rewardValueCents: null, rewardValidityDays: null })
+    .where('id', '=', quizId)
+    .returning('title')
+    .executeTakeFirstOrThrow(() => createNotFoundError('quiz'));
+}
+
 /** Refuses with 409 to delete a quiz that has attempts. */
 export async function deleteQuiz(db: Database, quizId: string): Promise<void> {
   await db

@@ -19,11 +19,19 @@ beforeEach(async () => {
 });
 
 it('creates a quiz for a weekly draw', async () => {
-  const drawId = await createTestDraw(server, { prize: 'Mixer' });
+  const drawId = await createTestDraw(server, { prize: 'Mixer', closesAt: '2027-01-17T19:00:00Z' });
 
   const { body } = await editor.call(routes.create, { body: { ...quiz, drawId } });
 
   expect(body).toMatchObject({ prize: 'Mixer', status: 'open', questions: quiz.questions });
+});
+
+it('refuses a quiz that would close together with another', async () => {
+  const drawId = await createTestDraw(server);
+
+  const { body } = await editor.call(routes.create, { body: { ...quiz, drawId } });
+
+  expect(body).toMatchObject({ code: 'quiz_overlap', field: 'drawId' });
 });
 
 it('edits a quiz without attempts', async () => {
@@ -58,6 +66,18 @@ describe('a quiz with an attempt', () => {
     const response = await editor.call(routes.update, { params, body: { ...quiz, passScore: 1 } });
 
     expect(response).toMatchObject({ status: 409, body: { code: 'quiz_frozen' } });
+  });
+
+  it('cannot get another reward', async () => {
+    const body = { ...quiz, reward: { valueCents: 9900, validityDays: 7 } };
+
+    expect((await editor.call(routes.update, { params, body })).body.code).toBe('quiz_frozen');
+  });
+
+  it('can lose its reward', async () => {
+    await editor.call(routes.removeReward, { params });
+
+    expect((await editor.call(routes.get, { params })).body.reward).toBeNull();
   });
 
   it('cannot be deleted', async () => {

@@ -7,7 +7,8 @@ import { createListPage } from '../office/listPages';
 import type { OfficeRouter } from '../office/officeRouter';
 import { serveResource } from '../office/serveResource';
 import type { Database } from '../platform/database/connection';
-import { createQuiz, deleteQuiz, updateQuiz } from './quizWrites';
+import { HttpError } from '../platform/http/httpError';
+import { createQuiz, deleteQuiz, removeQuizReward, updateQuiz } from './quizWrites';
 
 async function selectOfficeQuizzes(
   db: Database,
@@ -37,13 +38,36 @@ async function selectOfficeQuizzes(
 async function listAvailableDraws(db: Database, now: Date): Promise<QuizDraw[]> {
   const rows = await db
     .selectFrom('draw')
-    .select(['id', 'prize', 'closesAt'])
+    .select(['id', 'prize', 'opensAt', 'closesAt', 'drawnAt'])
     .where('kind', '=', 'weekly')
     .where('closesAt', '>', now)
     .where('id', 'not in', db.selectFrom('quiz').select('drawId'))
     .orderBy('closesAt')
     .execute();
-  return rows.map(row => ({ ...row, closesAt: row.closesAt.toISOString() }));
+  return rows.map(row => ({
+    ...row,
+    status: getDrawStatus(row, now),
+    closesAt: row.closesAt.toISOString(),
+  }));
+}
+
+/** The app shows the open quiz that closes first, so one of two that close together stays hidden. */
+async function assertUniqueClosingTime(
+  db: Database,
+  { id, drawId }: Pick<OfficeQuiz, 'id' | 'drawId'>,
+): Promise<void> {
+  const otherQuiz = await db
+    .selectFrom('quiz')
+    .innerJoin('draw', 'draw.id', 'quiz.drawId')
+    .select('title')
+    .where('quiz.id', '<>', id)
+    .where('draw.id', '<>', drawId)
+    .where('closesAt', '=', db.selectFrom('draw').select('closesAt').where('id', '=', drawId))
+    .executeTakeFirst();
+  if (otherQuiz) {
+    const message = `“${otherQuiz.title}” runs at the same time, and the app shows only one quiz.`;
+    throw new HttpError(409, 'quiz_overlap', message, 'drawId');
+  }
 }
 
 export function registerQuizStaffRoutes(office: OfficeRouter): void {
@@ -57,9 +81,17 @@ export function registerQuizStaffRoutes(office: OfficeRouter): void {
       return createListPage(quizzes, query, quiz => `${quiz.title} ${quiz.prize}`);
     },
     find: async (db, id) => (await selectOfficeQuizzes(db, { 'quiz.id': id }, clock.now()))[0],
-    save: (transaction, quiz, previous) =>
-      previous ? updateQuiz(transaction, quiz.id, quiz) : createQuiz(transaction, quiz),
+    async save(transaction, quiz, previous) {
+      await assertUniqueClosingTime(transaction, quiz);
+      return previous ? updateQuiz(transaction, quiz.id, quiz) : createQuiz(transaction, quiz);
+    },
     delete: (transaction, { id }) => deleteQuiz(transaction, id),
+  });
+
+  office.handleWrite(officeQuizRoutes.removeReward, async (transaction, { params }) => {
+    const { title } = await removeQuizReward(transaction, params.id);
+    const summary = `Stopped the voucher of the quiz “${title}”`;
+    return { response: {}, change: { summary, recordId: params.id } };
   });
 
   office.handleRead(officeQuizRoutes.listAvailableDraws, async () => ({

@@ -14,7 +14,7 @@ const ITEM_CODE = sql`coalesce(${SCALE_ITEM_CODE}, code)`;
 
 // Equal lines are grouped first, so that each is looked up once.
 async function selectUnmatchedLines(db: Database): Promise<UnmatchedLine[]> {
-  const { rows } = await sql<Omit<UnmatchedLine, 'id'>>`
+  const { rows } = await sql<UnmatchedLine>`
     with line as (
       select kind, code, search_label, min(label) as label, count(*) as line_count
       from receipt_line
@@ -29,17 +29,18 @@ async function selectUnmatchedLines(db: Database): Promise<UnmatchedLine[]> {
       from line
       window same_item as (partition by ${ITEM_CODE})
     )
-    select min(label) as label, sum(line_count) as line_count,
-      -- Seven digits that several labels share start fixed barcodes, and name no single item.
+    select json_build_array(item_code, search_label)::text as id,
+      min(label) as label, sum(line_count) as line_count,
+      -- A code that several labels share names no single item, though a whole barcode may.
       case
         when search_label = '' or not has_other_labels then item_code
-        when count(*) = 1 then min(code)
+        when count(*) = 1 and min(code) <> item_code then min(code)
       end as code
     from item as line
     where ${LINE_PRODUCT_ID} is null and (code is not null or search_label <> '')
     group by item_code, has_other_labels, search_label
   `.execute(db);
-  return rows.map(row => ({ ...row, id: JSON.stringify([row.label, row.code]) }));
+  return rows;
 }
 
 export function registerUnmatchedLineRoutes(office: OfficeRouter): void {

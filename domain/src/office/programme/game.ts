@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { dateSchema, defineRoute, emptySchema } from '../../api';
 import { gameSettingsInputSchema } from '../../game';
+import { updateQuerySchema, versionSchema } from '../resource';
 
-const officeGameSchema = z.object({
+const officeGameSchema = versionSchema.extend({
   /** Null until the game is set up. */
   settings: gameSettingsInputSchema.nullable(),
   /** The latest days on which a voucher was won, newest first. */
@@ -24,6 +25,7 @@ export const officeGameRoutes = {
     path: '/office/api/game',
     access: 'editor',
     summary: "Replace the game's settings",
+    query: updateQuerySchema,
     body: gameSettingsInputSchema,
     response: emptySchema,
   }),

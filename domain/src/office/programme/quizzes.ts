@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { defineRoute, idSchema } from '../../api';
+import { defineRoute, emptySchema, idParamsSchema, idSchema } from '../../api';
 import { drawSchema } from '../../draws';
 import { quizInputSchema } from '../../quiz';
 import { defineResourceRoutes } from '../resource';
 
-const quizDrawSchema = drawSchema.pick({ id: true, prize: true, closesAt: true });
+const quizDrawSchema = drawSchema.pick({ id: true, prize: true, closesAt: true, status: true });
 export type QuizDraw = z.infer<typeof quizDrawSchema>;
 
 /** A quiz with the prize, dates and status of its draw. */
@@ -25,6 +25,14 @@ export const officeQuizRoutes = {
     record: officeQuizSchema,
     input: quizInputSchema,
     sortFields: ['closesAt', 'opensAt', 'title'],
+  }),
+  removeReward: defineRoute({
+    method: 'DELETE',
+    path: '/office/api/quizzes/:id/reward',
+    access: 'editor',
+    summary: 'Stop giving a voucher for a pass, even if the quiz has been played',
+    params: idParamsSchema,
+    response: emptySchema,
   }),
   listAvailableDraws: defineRoute({
     method: 'GET',

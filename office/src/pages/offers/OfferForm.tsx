@@ -2,7 +2,7 @@ import { addDays, getWeekStart } from '@punnet/domain/calendar';
 import { getDiscountPct, type OfferInput, offerInputSchema } from '@punnet/domain/offers';
 import type { OfficeProduct } from '@punnet/domain/office';
 import type { ReactNode } from 'react';
-import { AutocompleteArrayInput, DateInput, TextInput } from 'react-admin';
+import { AutocompleteArrayInput, DateInput, TextInput, useGetOne } from 'react-admin';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useSearchParams } from 'react-router-dom';
 
@@ -26,6 +26,12 @@ function describeSaving({
 function ProductSection(): ReactNode {
   const { setValue, formState } = useFormContext<OfferInput>();
   const offer = useWatch<OfferInput>();
+  const { data: selectedProduct } = useGetOne<OfficeProduct>(
+    'products',
+    { id: offer.productId },
+    { enabled: Boolean(offer.productId) },
+  );
+  const unitSuffix = selectedProduct?.unit === 'kg' ? ' per kg' : '';
 
   function fillFromProduct(product: OfficeProduct): void {
     const options = { shouldValidate: formState.isSubmitted };
@@ -38,8 +44,12 @@ function ProductSection(): ReactNode {
       <ProductPicker source="productId" label="Product" onSelect={fillFromProduct} />
       <TextInput source="title" />
       <FormRow>
-        <MoneyInput source="priceCents" label="Offer price" helperText={describeSaving(offer)} />
-        <MoneyInput source="regularPriceCents" label="Regular price" />
+        <MoneyInput
+          source="priceCents"
+          label={`Offer price${unitSuffix}`}
+          helperText={describeSaving(offer)}
+        />
+        <MoneyInput source="regularPriceCents" label={`Regular price${unitSuffix}`} />
       </FormRow>
     </FormSection>
   );
@@ -56,7 +66,7 @@ export function OfferForm(): ReactNode {
       noun="offer"
       schema={offerInputSchema}
       defaultValues={{ validFrom: monday, validTo: addDays(monday, 6), storeIds: [] }}
-      deleteWarning="It leaves the app and the tills at once. Receipts keep the prices that were paid."
+      deleteWarning="It leaves the app at once, and each till when it next loads prices. Receipts keep the prices that were paid."
     >
       <ProductSection />
       <FormSection title="When and where" hint="It runs until midnight on its last day.">

@@ -37,6 +37,7 @@ function renderPrices(offer: OfficeOffer): ReactNode {
       <Box component="s" sx={{ color: 'text.secondary' }}>
         <Money cents={offer.regularPriceCents} />
       </Box>
+      {offer.productUnit === 'kg' && ' per kg'}
     </>
   );
 }

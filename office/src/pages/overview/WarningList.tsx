@@ -30,6 +30,11 @@ function getWarningTexts(weekStart: string): Record<Warning['code'], WarningText
       action: 'Plan next week',
       path: getOffersPath(addDays(weekStart, 7)),
     },
+    noContestNextWeek: {
+      problem: 'No basket contest next week',
+      action: 'Plan a contest',
+      path: '/draws',
+    },
     noDrawNextWeek: { problem: 'No draw next week', action: 'Plan a draw', path: '/draws' },
     noQuizNextWeek: { problem: 'No quiz next week', action: 'Write a quiz', path: '/quizzes' },
     noTillKey: { problem: 'No till key', action: 'Create a key', path: '/till-keys' },
@@ -60,7 +65,9 @@ export function WarningList({ warnings, weekStart }: WarningListProps): ReactNod
         To do
       </Typography>
       {warnings.length === 0 && (
-        <Alert severity="success">Nothing: this week and the next are ready.</Alert>
+        <Alert severity="success">
+          Nothing: every store has offers today, and next week is ready.
+        </Alert>
       )}
       {warnings.map(({ code, storeNames }) => (
         <Alert

@@ -8,7 +8,7 @@ import {
 } from '@punnet/domain/auth';
 import { officeSessionRoutes } from '@punnet/domain/office';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Form, TextInput, useLogin } from 'react-admin';
 import type { z } from 'zod';
 
@@ -59,12 +59,15 @@ function Step<Values extends object>({
 
 export function SignInPage(): ReactNode {
   const login = useLogin();
+  const [email, setEmail] = useState<string>();
   const signIn = useMutation({ mutationFn: (credentials: Credentials) => login(credentials) });
   const requestCode = useMutation({
     mutationFn: (body: { email: string }) => callRoute(officeSessionRoutes.requestCode, { body }),
-    onSuccess: signIn.reset,
+    onSuccess(_response, body) {
+      setEmail(body.email);
+      signIn.reset();
+    },
   });
-  const email = requestCode.variables?.email;
 
   return (
     <Box component="main" sx={styles.page}>

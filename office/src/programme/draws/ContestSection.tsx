@@ -13,6 +13,13 @@ import { useSession } from '../../api/session';
 import { FormRow, FormSection } from '../../components/FormSection';
 import { MoneyInput } from '../../inputs/MoneyInput';
 
+function describePortion(product: OfficeProduct, currency: string): string {
+  const { name, portionLabel, portionValueCents, isArchived } = product;
+  return isArchived
+    ? `${name} (archived)`
+    : `${name}, ${portionLabel} · ${formatMoney(portionValueCents, currency)}`;
+}
+
 function HouseBasketInput(): ReactNode {
   const { currency } = useSession().chain;
   const { selectedChoices: products = [] } = useChoicesContext<OfficeProduct>();
@@ -20,9 +27,7 @@ function HouseBasketInput(): ReactNode {
   return (
     <AutocompleteArrayInput
       label="House basket"
-      optionText={({ name, portionLabel, portionValueCents }: OfficeProduct) =>
-        `${name}, ${portionLabel} · ${formatMoney(portionValueCents, currency)}`
-      }
+      optionText={(product: OfficeProduct) => describePortion(product, currency)}
       noOptionsText="No product has this name or code"
       helperText={`${products.length} picked, worth ${value}.`}
     />

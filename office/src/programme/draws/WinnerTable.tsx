@@ -11,15 +11,28 @@ import { PlainTable } from '../../components/PlainTable';
 import { Tag } from '../../components/Tag';
 import { useEntrantColumns } from './useEntrantColumns';
 
-const STATUS_TAGS: Record<DrawWinner['status'] | 'collected', ComponentProps<typeof Tag>> = {
+type PrizeStatus = DrawWinner['status'] | 'collected' | 'uncollected';
+
+const STATUS_TAGS: Record<PrizeStatus, ComponentProps<typeof Tag>> = {
   offered: { label: 'Won', tint: 'peach' },
   claimed: { label: 'Claimed', tint: 'fish' },
   collected: { label: 'Collected', tint: 'produce' },
+  uncollected: { label: 'Not collected', tint: 'butcher' },
   lapsed: { label: 'Lapsed', tint: 'butcher' },
   forfeited: { label: 'Forfeited', tint: 'butcher' },
   skipped: { label: 'Passed over' },
   reserve: { label: 'Reserve' },
 };
+
+function getPrizeStatus(
+  { status, collectBy, collectedAt }: DrawWinner,
+  today: string,
+): PrizeStatus {
+  if (collectedAt) {
+    return 'collected';
+  }
+  return collectBy && collectBy < today ? 'uncollected' : status;
+}
 
 function describeClaim(winner: DrawWinner, timeZone: string): string {
   const { status, claimBy, collectBy, collectedAt } = winner;
@@ -37,7 +50,7 @@ function describeClaim(winner: DrawWinner, timeZone: string): string {
 }
 
 export function WinnerTable({ drawId }: { drawId: string }): ReactNode {
-  const { timeZone } = useSession().chain;
+  const { today, chain } = useSession();
   const entrantColumns = useEntrantColumns();
   const { data, error } = useRouteQuery(officeDrawResultRoutes.listWinners, {
     params: { id: drawId },
@@ -64,11 +77,9 @@ export function WinnerTable({ drawId }: { drawId: string }): ReactNode {
         ...entrantColumns,
         {
           label: 'Status',
-          render: winner => (
-            <Tag {...STATUS_TAGS[winner.collectedAt ? 'collected' : winner.status]} />
-          ),
+          render: winner => <Tag {...STATUS_TAGS[getPrizeStatus(winner, today)]} />,
         },
-        { label: 'Claim', render: winner => describeClaim(winner, timeZone) },
+        { label: 'Claim', render: winner => describeClaim(winner, chain.timeZone) },
       ]}
     />
   );

@@ -6,6 +6,7 @@ import {
   PLAYS_PER_DAY,
 } from '@punnet/domain/game';
 import { type OfficeGame, officeGameRoutes } from '@punnet/domain/office';
+import get from 'lodash/get.js';
 import type { ReactNode } from 'react';
 import { BooleanInput, Form, NumberInput, SaveButton } from 'react-admin';
 import { useWatch } from 'react-hook-form';
@@ -63,6 +64,18 @@ export function GamePage(): ReactNode {
     officeGameRoutes.update,
     () => 'Saved. It applies from the next play.',
   );
+
+  /** Resolves to the form's errors, without which it would count a refused save as done. */
+  async function saveSettings(values: object): Promise<unknown> {
+    try {
+      const query = { version: game?.version };
+      await update.mutateAsync({ query, body: values as GameSettingsInput });
+      return undefined;
+    } catch (saveError) {
+      return get(saveError, 'body.errors');
+    }
+  }
+
   if (!game) {
     return <LoadState error={error} />;
   }
@@ -76,7 +89,8 @@ export function GamePage(): ReactNode {
         <Form
           record={game.settings ?? DEFAULT_SETTINGS}
           resolver={createResolver(gameSettingsInputSchema)}
-          onSubmit={(values: object) => update.mutate({ body: values as GameSettingsInput })}
+          onSubmit={saveSettings}
+          disableInvalidFormNotification
           warnWhenUnsavedChanges
           noValidate
         >
@@ -95,7 +109,7 @@ export function GamePage(): ReactNode {
           </FormSection>
           <FormSection
             title="Odds and budget"
-            hint="Once the day’s budget is spent, nobody wins until midnight."
+            hint="Once the day’s budget is spent, the game closes until midnight."
           >
             <FormRow>
               <NumberInput

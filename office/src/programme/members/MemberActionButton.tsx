@@ -2,6 +2,7 @@ import { Button } from '@mui/material';
 import type { MemberActionRoute } from '@punnet/domain/office';
 import { type ReactNode, useState } from 'react';
 import { TextInput } from 'react-admin';
+import { v4 as createUuid } from 'uuid';
 
 import { useRouteMutation } from '../../api/hooks';
 import { FormDialog } from '../../components/FormDialog';
@@ -27,7 +28,7 @@ export function MemberActionButton({
   label,
   description,
   successMessage,
-  reasonHint = 'Kept with your name under Staff changes.',
+  reasonHint = 'Kept under Staff changes. The member can read it in their data download.',
   defaultValues,
   children,
 }: MemberActionButtonProps): ReactNode {
@@ -42,7 +43,7 @@ export function MemberActionButton({
 
   return (
     <>
-      <Button variant="outlined" onClick={() => setIdempotencyKey(crypto.randomUUID())}>
+      <Button variant="outlined" onClick={() => setIdempotencyKey(createUuid())}>
         {label}
       </Button>
       {idempotencyKey && (

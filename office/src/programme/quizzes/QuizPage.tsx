@@ -14,6 +14,7 @@ import { LoadState } from '../../components/LoadState';
 import { Page } from '../../components/Page';
 import { DateTime, Money } from '../../components/values';
 import { QuizForm } from './QuizForm';
+import { StopVoucherButton } from './StopVoucherButton';
 
 function QuestionSummary({ text, choices, correctIndex, explanation }: QuestionInput): ReactNode {
   return (
@@ -42,10 +43,14 @@ function QuestionSummary({ text, choices, correctIndex, explanation }: QuestionI
 
 function PlayedQuiz({ quiz }: { quiz: OfficeQuiz }): ReactNode {
   return (
-    <Page title={quiz.title} parent={{ label: 'Quizzes', path: '/quizzes' }}>
+    <Page
+      title={quiz.title}
+      parent={{ label: 'Quizzes', path: '/quizzes' }}
+      actions={quiz.reward && <StopVoucherButton quizId={quiz.id} />}
+    >
       <Stack sx={{ gap: 2, mb: 3 }}>
         <Alert severity="info" icon={<LockOutlined color="secondary" />}>
-          Members have played this quiz, so it can’t change.
+          Members have played this quiz, so it can’t be edited.
         </Alert>
         <Facts
           facts={{
