@@ -112,7 +112,8 @@ export async function insertReceipts(
       select id, earning.member_id, earning.points_earned, store_id, reference, content_hash,
         purchased_at, ${clock.now()}, total_cents, goods_cents, saved_cents, item_count
       from sale join earning on earning.receipt_id = sale.id
-      where ${willCoverDebt} or new_balance >= 0
+      -- With a parameter here, PostgreSQL would plan the statement again for every batch.
+      where ${sql.lit(willCoverDebt)} or new_balance >= 0
       -- Concurrent statements that share references cannot deadlock in this order.
       order by store_id, reference
       on conflict (store_id, reference) do nothing
