@@ -129,6 +129,7 @@ export default defineConfig(
         'error',
         { name: 'moment-timezone', message: 'Import moment from the calendar module.' },
         { name: 'lodash', message: 'Import one function, since Metro does not tree-shake.' },
+        { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use RecyclingList.' },
         { name: 'react-native', importNames: ['Alert'], message: 'Use a sheet or a toast.' },
       ],
       'no-restricted-syntax': [

@@ -1,11 +1,11 @@
 import { spacing } from '@punnet/brand/tokens';
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ErrorState } from './ErrorState';
 import { QueryView } from './QueryView';
+import { RecyclingList } from './RecyclingList';
 import { ListSkeleton, SkeletonBlock, SkeletonGroup } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -48,7 +48,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <QueryView query={query} skeleton={<ListSkeleton />}>
       {({ items }) => (
-        <FlashList
+        <RecyclingList
           data={items}
           keyExtractor={item => item.id}
           renderItem={({ item, index }) => renderRow(item, items[index - 1])}
@@ -58,8 +58,6 @@ export function PagedList<Item extends { id: string }>({
           onEndReached={loadNextPage}
           onEndReachedThreshold={1}
           refreshControl={refreshControl}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         />
       )}

@@ -1,10 +1,10 @@
 import { spacing } from '@punnet/brand/tokens';
-import { FlashList } from '@shopify/flash-list';
 import times from 'lodash/times';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useTheme } from '../libs/theme';
+import { RecyclingList } from './RecyclingList';
 import { SkeletonGroup, TileSkeleton } from './Skeleton';
 import { type RefreshHandler, useRefreshControl } from './useRefreshControl';
 
@@ -29,15 +29,13 @@ export function TileGrid<Item extends { id: string }>({
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       numColumns={isLargeText ? 1 : 2}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderTile(item)}</View>}
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

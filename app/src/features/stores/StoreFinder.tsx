@@ -1,17 +1,20 @@
 import StorefrontDrawing from '@punnet/brand/drawings/storefront.svg';
 import { spacing } from '@punnet/brand/tokens';
 import { type ListedStore, searchStores } from '@punnet/domain/stores';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
+import partition from 'lodash/partition';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
+import { RecyclingList } from '../../components/RecyclingList';
 import { SearchField } from '../../components/SearchField';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Column } from '../../components/Stack';
 import { useRefreshControl } from '../../components/useRefreshControl';
+import { useMember } from '../../services/useMember';
 import { LocationPrompt } from './LocationPrompt';
 import { PlaceSearchStatus } from './PlaceSearchStatus';
 import { usePlaceSearch } from './usePlaceSearch';
@@ -30,6 +33,11 @@ export function StoreFinder({ renderStore }: StoreFinderProps): ReactNode {
   const storesQuery = useStores();
   const refreshControl = useRefreshControl(storesQuery.refetch);
   const { items, isUnknownPlace } = searchStores(storesQuery.data ?? [], search.text, search.place);
+  const favouriteStoreId = useMember()?.favouriteStoreId;
+  const isSortedByDistance = items.some(store => store.distanceKm !== undefined);
+  const stores = isSortedByDistance
+    ? items
+    : partition(items, store => store.id === favouriteStoreId).flat();
 
   function changeInput(text: string): void {
     setInput(text);
@@ -43,9 +51,9 @@ export function StoreFinder({ renderStore }: StoreFinderProps): ReactNode {
       </View>
       <QueryView query={storesQuery} skeleton={<ListSkeleton />}>
         {() => (
-          <FlashList
+          <RecyclingList
             ref={listRef}
-            data={items}
+            data={stores}
             keyExtractor={store => store.id}
             renderItem={({ item }) => renderStore(item)}
             ListHeaderComponent={
@@ -65,8 +73,6 @@ export function StoreFinder({ renderStore }: StoreFinderProps): ReactNode {
               />
             }
             refreshControl={refreshControl}
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
           />
         )}
@@ -77,6 +83,6 @@ export function StoreFinder({ renderStore }: StoreFinderProps): ReactNode {
 
 const styles = StyleSheet.create({
   searchField: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-  header: { paddingTop: spacing.md },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   list: { paddingHorizontal: spacing.gutter },
 });

@@ -1,7 +1,6 @@
 import { spacing } from '@punnet/brand/tokens';
 import { COLLECTION_PERIOD_DAYS } from '@punnet/domain/draws';
 import { sortByDistance, type Store, storeRoutes } from '@punnet/domain/stores';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { QueryView } from '../../components/QueryView';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Footer } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { StoreRow } from '../../features/stores/StoreRow';
@@ -34,7 +34,7 @@ export function ClaimForm({ isBusy, onSubmit }: ClaimFormProps): ReactNode {
     <QueryView query={storesQuery} skeleton={<ListSkeleton />}>
       {({ items }) => (
         <>
-          <FlashList
+          <RecyclingList
             data={currentStore ? sortByDistance(items, currentStore) : items}
             keyExtractor={store => store.id}
             renderItem={({ item: store }) => (
@@ -50,7 +50,6 @@ export function ClaimForm({ isBusy, onSubmit }: ClaimFormProps): ReactNode {
                 message={t('draws.claim.message', { dayCount: COLLECTION_PERIOD_DAYS })}
               />
             }
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
           />
           <Footer>

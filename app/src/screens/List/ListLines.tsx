@@ -2,7 +2,7 @@ import ShoppingListDrawing from '@punnet/brand/drawings/shopping-list.svg';
 import { sizes, spacing } from '@punnet/brand/tokens';
 import type { ListLine } from '@punnet/domain/list';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -10,6 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { RecyclingList } from '../../components/RecyclingList';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { useListStore } from '../../features/list/ListProvider';
 import { useMember } from '../../services/useMember';
@@ -72,7 +73,7 @@ export function ListLines({ scrollTargetId, onScrolled }: ListLinesProps): React
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         data={entries}
         keyExtractor={entry => entry.key}
@@ -93,9 +94,6 @@ export function ListLines({ scrollTargetId, onScrolled }: ListLinesProps): React
         ListHeaderComponent={ListNotices}
         ListEmptyComponent={EmptyList}
         refreshControl={refreshControl}
-        // Otherwise the list would follow a ticked row to its new section.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
         contentContainerStyle={styles.content}
       />

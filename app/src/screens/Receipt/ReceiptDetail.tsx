@@ -1,10 +1,10 @@
 import { spacing } from '@punnet/brand/tokens';
 import { listPerishables, type Receipt } from '@punnet/domain/receipts';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { RecyclingList } from '../../components/RecyclingList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -61,12 +61,11 @@ function ReceiptFooter({ receipt }: { receipt: Receipt }): ReactNode {
 
 export function ReceiptDetail({ receipt }: { receipt: Receipt }): ReactNode {
   return (
-    <FlashList
+    <RecyclingList
       data={receipt.lines}
       renderItem={({ item }) => <ReceiptLineRow line={item} />}
       ListHeaderComponent={<ReceiptHeader receipt={receipt} />}
       ListFooterComponent={<ReceiptFooter receipt={receipt} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,11 +1,11 @@
 import { spacing } from '@punnet/brand/tokens';
 import { type PurchaseMatch, rankRecipesByPurchases } from '@punnet/domain/recipes';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '../../components/QueryView';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Toolbar } from '../../components/Toolbar';
@@ -36,7 +36,7 @@ export function ReceiptRecipes({ receiptId }: { receiptId: string }): ReactNode 
         {recipes => (
           <QueryView query={purchasesQuery} skeleton={<ListSkeleton />}>
             {purchases => (
-              <FlashList
+              <RecyclingList
                 data={rankRecipesByPurchases(recipes, purchases)}
                 keyExtractor={match => match.recipe.id}
                 renderItem={renderMatch}

@@ -1,7 +1,6 @@
 import CrateDrawing from '@punnet/brand/drawings/crate.svg';
 import { spacing } from '@punnet/brand/tokens';
 import type { Perishable } from '@punnet/domain/receipts';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Toolbar } from '../../components/Toolbar';
@@ -36,7 +36,7 @@ function PerishableList({ section }: { section: Section }): ReactNode {
     <>
       <QueryView query={query} skeleton={<ListSkeleton />}>
         {perishables => (
-          <FlashList
+          <RecyclingList
             data={perishables.filter(perishable => getSection(perishable) === section)}
             keyExtractor={({ receiptId, product }) => receiptId + product.id}
             renderItem={({ item }) => (
@@ -56,7 +56,6 @@ function PerishableList({ section }: { section: Section }): ReactNode {
               />
             }
             refreshControl={refreshControl}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
           />
         )}
