@@ -9,12 +9,13 @@ import { RecipeTimersProvider } from './features/recipes/RecipeTimersProvider';
 import { createI18n } from './libs/translations/i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { Services } from './services/device';
-import { loadRuntime, type Runtime } from './services/runtime';
+import { loadRuntime, type Runtime, useDeviceValue } from './services/runtime';
 import { RuntimeProvider } from './services/RuntimeProvider';
 
 export function App({ services }: { services: Services }): ReactNode {
   const [i18n] = useState(createI18n);
   const [runtime, setRuntime] = useState<Runtime>();
+  const isScreenReaderEnabled = useDeviceValue(services.isScreenReaderEnabled);
 
   useEffect(() => {
     void loadRuntime(services).then(setRuntime);
@@ -29,7 +30,7 @@ export function App({ services }: { services: Services }): ReactNode {
     <GestureHandlerRootView>
       <I18nextProvider i18n={i18n}>
         <RuntimeProvider runtime={runtime}>
-          <ToastProvider>
+          <ToastProvider isScreenReaderEnabled={isScreenReaderEnabled}>
             <CardProvider>
               <ListProvider>
                 <RecipeTimersProvider>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../libs/theme';
 import { OfflineBanner } from './OfflineBanner';
+import { useBottomBarHeightSetter } from './Toast';
 import { type RefreshHandler, useRefreshControl } from './useRefreshControl';
 
 /** Keeps its children clear of the keyboard and the home bar. */
@@ -63,7 +64,12 @@ export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactNode 
 /** Holds a screen's main buttons below the scrolling content. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  return <View style={styles.footer}>{children}</View>;
+  const setHeight = useBottomBarHeightSetter();
+  return (
+    <View style={styles.footer} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

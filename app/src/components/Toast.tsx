@@ -1,11 +1,13 @@
 import { radii, sizes, spacing } from '@punnet/brand/tokens';
+import { useIsFocused } from '@react-navigation/native';
+import compact from 'lodash/compact';
 import { createContext, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '../libs/apiError';
 import { createStyles } from '../libs/theme';
+import { queueAnnouncement } from '../libs/useAnnouncement';
 import { useKeyboardHeight } from '../libs/useKeyboardHeight';
 import { useRequiredContext } from '../libs/useRequiredContext';
 import { Row } from './Stack';
@@ -13,8 +15,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 6000;
-/** Clears a tab bar or a footer button. */
-const BOTTOM_OFFSET = 88;
+/** Reaching the action with a screen reader takes several swipes. */
+const SCREEN_READER_TOAST_DURATION_MS = 30_000;
 
 interface ToastContent {
   message: string;
@@ -24,6 +26,7 @@ interface ToastContent {
 interface ToastController {
   show: (content: ToastContent) => void;
   showError: (error: unknown, onRetry?: () => void) => void;
+  setBottomBarHeight: (height: number) => void;
 }
 
 const ToastContext = createContext<ToastController | null>(null);
@@ -32,15 +35,32 @@ export function useToast(): ToastController {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
+/** Returns a setter for the height, above the safe area, of a bar that toasts must not cover. */
+export function useBottomBarHeightSetter(): (height: number) => void {
+  const { setBottomBarHeight } = useToast();
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    setBottomBarHeight(height);
+    return () => setBottomBarHeight(0);
+  }, [isFocused, height, setBottomBarHeight]);
+
+  return setHeight;
+}
+
 interface ToastProps extends ToastContent {
-  keyboardHeight: number;
+  bottomOffset: number;
   onDismiss: () => void;
 }
 
-function Toast({ message, action, keyboardHeight, onDismiss }: ToastProps): ReactNode {
+function Toast({ message, action, bottomOffset, onDismiss }: ToastProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + spacing.sm);
+  const bottom = insets.bottom + bottomOffset + spacing.md;
 
   function runAction(): void {
     onDismiss();
@@ -63,14 +83,21 @@ function Toast({ message, action, keyboardHeight, onDismiss }: ToastProps): Reac
   );
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+interface ToastProviderProps {
+  isScreenReaderEnabled: boolean;
+  children: ReactNode;
+}
+
+export function ToastProvider({ isScreenReaderEnabled, children }: ToastProviderProps): ReactNode {
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardHeight();
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
   const [content, setContent] = useState<ToastContent | null>(null);
 
   const controller = useMemo<ToastController>(
     () => ({
       show: setContent,
+      setBottomBarHeight,
       showError(error, onRetry) {
         const action = onRetry && { label: t('common.retry'), onPress: onRetry };
         setContent({ message: getErrorMessage(error, t), action });
@@ -83,16 +110,21 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     if (!content) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(content.message);
-    const timer = setTimeout(() => setContent(null), TOAST_DURATION_MS);
+    queueAnnouncement(compact([content.message, content.action?.label]).join(' '));
+    const durationMs = isScreenReaderEnabled ? SCREEN_READER_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timer = setTimeout(() => setContent(null), durationMs);
     return () => clearTimeout(timer);
-  }, [content]);
+  }, [content, isScreenReaderEnabled]);
 
   return (
     <ToastContext value={controller}>
       {children}
       {content && (
-        <Toast {...content} keyboardHeight={keyboardHeight} onDismiss={() => setContent(null)} />
+        <Toast
+          {...content}
+          bottomOffset={keyboardHeight + bottomBarHeight}
+          onDismiss={() => setContent(null)}
+        />
       )}
     </ToastContext>
   );

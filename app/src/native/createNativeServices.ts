@@ -7,7 +7,14 @@ import { check, openSettings, request } from 'react-native-permissions';
 import type { Services } from '../services/device';
 import { createAndroidBrightness, createIosBrightness } from './brightness';
 import { createConnectivity } from './connectivity';
-import { colorScheme, fontScale, isForeground } from './deviceValues';
+import {
+  colorScheme,
+  createScreenReaderValue,
+  fontScale,
+  isActive,
+  isForeground,
+  setSystemAppearance,
+} from './deviceValues';
 import { keepAwake } from './keepAwake';
 import { createLocationService } from './location';
 import { NativeWebView } from './NativeWebView';
@@ -34,7 +41,10 @@ export function createNativeServices(): Services {
     clock: { now: Date.now },
     isConnected: createConnectivity(),
     isForeground,
+    isActive,
+    isScreenReaderEnabled: createScreenReaderValue(),
     colorScheme,
+    setSystemAppearance,
     fontScale,
     location: createLocationService({
       platform,

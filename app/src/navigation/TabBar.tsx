@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Row } from '../components/Stack';
 import { Text } from '../components/Text';
+import { useBottomBarHeightSetter } from '../components/Toast';
 import { TabTouchable } from '../components/Touchable';
 import type { TabParamList } from '../libs/routes';
 import { createStyles } from '../libs/theme';
@@ -52,9 +53,11 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const setHeight = useBottomBarHeightSetter();
   return (
     <Row
       role="tablist"
+      onLayout={event => setHeight(event.nativeEvent.layout.height - insets.bottom)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       {state.routes.map((route, index) => (

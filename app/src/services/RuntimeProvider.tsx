@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiUrlContext, OnlineContext } from '../libs/network';
@@ -23,6 +23,7 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): Re
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
   const theme = useMemo(() => createTheme(colorScheme, fontScale), [colorScheme, fontScale]);
 
+  useEffect(() => services.setSystemAppearance(appearance), [services, appearance]);
   useServerSync(runtime);
   useAnnouncement(isOnline ? undefined : t('common.offlineBanner'));
 

@@ -87,7 +87,12 @@ export interface Services {
   clock: { now: () => number };
   isConnected: DeviceValue<boolean>;
   isForeground: DeviceValue<boolean>;
+  /** In the foreground, and not under a system sheet such as Control Centre. */
+  isActive: DeviceValue<boolean>;
+  isScreenReaderEnabled: DeviceValue<boolean>;
   colorScheme: DeviceValue<ColorScheme>;
+  /** Themes what the system draws for the app, such as the keyboard and the share sheet. */
+  setSystemAppearance: (appearance: ColorScheme | 'system') => void;
   fontScale: DeviceValue<number>;
   location: LocationService;
   brightness: BrightnessService;

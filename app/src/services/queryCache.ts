@@ -62,7 +62,8 @@ export function createQueryCache(storage: DeviceStorage): QueryCache {
         persister: async (fetchData, context, query) =>
           (await restoreQueryData(query)) ?? fetchData(context),
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending mutation without an observer sets a timer every `gcTime`, so 0 would spin.
+      mutations: { networkMode: 'always', gcTime: SECOND_MS },
     },
   });
 

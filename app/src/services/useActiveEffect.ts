@@ -3,11 +3,11 @@ import { type EffectCallback, useEffect } from 'react';
 
 import { useDeviceValue, useServices } from './runtime';
 
-/** Whether the screen is on top and the app is in the foreground. */
+/** Whether the screen is on top and the app is active. */
 export function useIsScreenActive(): boolean {
   const isFocused = useIsFocused();
-  const isForeground = useDeviceValue(useServices().isForeground);
-  return isFocused && isForeground;
+  const isAppActive = useDeviceValue(useServices().isActive);
+  return isFocused && isAppActive;
 }
 
 /** Runs a memoized `effect` while the screen is active, and cleans up when it no longer is. */

@@ -19,6 +19,7 @@ export interface DeviceSettings {
 /** What the app has done to the device since it started. */
 export interface DeviceStatus {
   isForeground: boolean;
+  isScreenReaderEnabled: boolean;
   isBrightnessMaximized: boolean;
   isKeptAwake: boolean;
   isPushEnabled: boolean;
@@ -53,6 +54,7 @@ export function createSimulatedDevice(settings: Partial<DeviceSettings> = {}): S
     ...DEFAULT_DEVICE_SETTINGS,
     ...settings,
     isForeground: true,
+    isScreenReaderEnabled: false,
     isBrightnessMaximized: false,
     isKeptAwake: false,
     isPushEnabled: false,

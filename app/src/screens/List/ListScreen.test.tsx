@@ -54,6 +54,17 @@ it('undoes a deletion that the server already has', async () => {
   expect([...serverItems.values()]).toMatchObject([{ text: 'Eggs', deleted: false }]);
 });
 
+it('keeps Undo on screen for longer with a screen reader', async () => {
+  await act(async () => phone.device.setState({ isScreenReaderEnabled: true }));
+  await addItem('Eggs');
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Eggs' }));
+  await pressButton('Clear ticked');
+
+  await advanceTime(20 * SECOND_MS);
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
 it('refuses 121 characters and keeps them in the field', async () => {
   const text = 'x'.repeat(121);
 

@@ -160,10 +160,10 @@ it('announces the question with its choices, then one time warning', async () =>
 
   await advanceTimers(17 * SECOND_MS);
 
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
-    ['Whose milk? Cow. Ewe. Goat. Buffalo'],
-    ['5 seconds left'],
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+    ['Whose milk? Cow. Ewe. Goat. Buffalo', { queue: true }],
   ]);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['5 seconds left']]);
 });
 
 it('disables the start for a blocked card', async () => {

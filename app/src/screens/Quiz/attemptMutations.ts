@@ -23,7 +23,7 @@ type AttemptMutation<Input = void> = UseMutationResult<QuizAttempt, Error, Input
 
 function useAttemptMutation<Input = void>(
   mutationFn: (input: Input) => Promise<QuizAttempt>,
-  retryOptions?: Pick<UseMutationOptions, 'retry' | 'retryDelay' | 'gcTime'>,
+  retryOptions?: Pick<UseMutationOptions, 'retry' | 'retryDelay'>,
 ): AttemptMutation<Input> {
   const apiCache = useApiCache();
   const queryClient = useQueryClient();
@@ -95,7 +95,5 @@ export function useFinishAttempt(quizId: string): AttemptMutation {
   return useAttemptMutation(() => api.call(quizRoutes.finishQuizAttempt, { params }), {
     retry: (_failureCount, error) => isRetryable(error),
     retryDelay: FINISH_RETRY_DELAY_MS,
-    // While a mutation is pending without an observer, its collection is retried at this interval.
-    gcTime: FINISH_RETRY_DELAY_MS,
   });
 }
