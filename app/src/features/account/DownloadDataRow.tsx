@@ -22,11 +22,12 @@ export function DownloadDataRow(): ReactNode {
         base64: fromByteArray(new Uint8Array(file)),
       });
     },
+    onError: error => toast.showError(error, downloadData),
   });
 
   function downloadData(): void {
     if (!isPending) {
-      mutate(undefined, { onError: error => toast.showError(error, downloadData) });
+      mutate();
     }
   }
 

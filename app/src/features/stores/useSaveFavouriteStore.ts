@@ -10,12 +10,12 @@ interface FavouriteStoreMutation {
 
 export function useSaveFavouriteStore(onSuccess: () => void): FavouriteStoreMutation {
   const toast = useToast();
-  const { mutate, isPending, variables } = useUpdateMember();
+  const { mutateAsync, isPending, variables } = useUpdateMember();
 
   function saveFavouriteStore(storeId: string | null): void {
-    mutate(
-      { favouriteStoreId: storeId },
-      { onSuccess, onError: error => toast.showError(error, () => saveFavouriteStore(storeId)) },
+    // Unlike an `onError` option, the rejection also arrives after the screen has closed.
+    mutateAsync({ favouriteStoreId: storeId }, { onSuccess }).catch((error: unknown) =>
+      toast.showError(error, () => saveFavouriteStore(storeId)),
     );
   }
 

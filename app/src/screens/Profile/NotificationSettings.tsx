@@ -19,18 +19,15 @@ interface MemberSwitchProps {
 function MemberSwitch({ member, field, icon, detail }: MemberSwitchProps): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const { mutate } = useUpdateMember();
+  const { mutateAsync } = useUpdateMember();
   // Set in the event itself: a native switch snaps back unless its value follows at once.
   const [pendingValue, setPendingValue] = useState<boolean>();
 
   function saveValue(value: boolean): void {
     setPendingValue(value);
-    mutate(
-      { [field]: value },
-      {
-        onError: error => toast.showError(error, () => saveValue(value)),
-        onSettled: () => setPendingValue(undefined),
-      },
+    // Unlike an `onError` option, the rejection also arrives after the screen has closed.
+    mutateAsync({ [field]: value }, { onSettled: () => setPendingValue(undefined) }).catch(
+      (error: unknown) => toast.showError(error, () => saveValue(value)),
     );
   }
 

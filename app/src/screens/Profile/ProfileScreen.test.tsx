@@ -50,6 +50,20 @@ it('restores a switch whose update fails, and says why', async () => {
   expect(screen.getByRole('switch', { name: 'Weekly offers' })).toBeChecked();
 });
 
+it('reports an update that fails after the screen has closed', async () => {
+  let refuseUpdate;
+  phone.api.handle(
+    memberRoutes.updateAccount,
+    () => new Promise((_resolve, reject) => (refuseUpdate = reject)),
+  );
+  await userEvent.press(screen.getByText('Weekly offers'));
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  await act(async () => refuseUpdate(new Refusal(429, 'rate_limited', 'Too many requests.')));
+
+  expect(await screen.findByText('Too many requests.')).toBeOnTheScreen();
+});
+
 it('keeps the appearance over a restart', async () => {
   await userEvent.press(screen.getByRole('button', { name: /^Appearance/ }));
   await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
