@@ -1,2 +1,3 @@
 export * from './calendar';
-export * from './moment';
+// A named export, which Metro loads on first use. `export *` would load it at launch.
+export { moment } from './moment';

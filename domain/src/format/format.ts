@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize.js';
+import once from 'lodash/once.js';
 
 import { type Instant, moment } from '../calendar';
 
@@ -19,7 +20,7 @@ const datePatterns = {
 
 export type DateStyle = keyof typeof datePatterns;
 
-const numberFormat = new Intl.NumberFormat(LOCALE);
+const getNumberFormat = once(() => new Intl.NumberFormat(LOCALE));
 const getCurrencyFormat = memoize(
   (currency: string) => new Intl.NumberFormat(LOCALE, { style: 'currency', currency }),
 );
@@ -29,7 +30,9 @@ function replaceHyphenWithMinus(text: string): string {
 }
 
 export function formatNumber(value: number): string {
-  return replaceHyphenWithMinus(numberFormat.format(value));
+  // The first use of Intl is slow, and the points on the card must not wait for it.
+  const hasSeparator = !Number.isInteger(value) || Math.abs(value) >= 1000;
+  return replaceHyphenWithMinus(hasSeparator ? getNumberFormat().format(value) : String(value));
 }
 
 export function formatMoney(cents: number, currency: string): string {
