@@ -82,7 +82,9 @@ export function registerQuizStaffRoutes(office: OfficeRouter): void {
     },
     find: async (db, id) => (await selectOfficeQuizzes(db, { 'quiz.id': id }, clock.now()))[0],
     async save(transaction, quiz, previous) {
-      await assertUniqueClosingTime(transaction, quiz);
+      if (quiz.drawId !== previous?.drawId) {
+        await assertUniqueClosingTime(transaction, quiz);
+      }
       return previous ? updateQuiz(transaction, quiz.id, quiz) : createQuiz(transaction, quiz);
     },
     delete: (transaction, { id }) => deleteQuiz(transaction, id),
