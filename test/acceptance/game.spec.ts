@@ -71,5 +71,5 @@ test('a lost reply costs no play, even after a restart', async ({ phone, page })
   await phone.tap('Play');
   await phone.tap('Show my result');
 
-  await expect(phone.getText('2 plays left')).toBeVisible();
+  await expect(phone.getText(/^2\s*plays left$/)).toBeVisible();
 });

@@ -99,3 +99,22 @@ test('a member goes back from a favourite store to the nearest one', async ({ ph
 
   await expect(phone.getButton(/^Paris .*Change store/)).toBeVisible();
 });
+
+test('a picture that failed to load is requested again on reconnecting', async ({
+  phone,
+  page,
+}) => {
+  await page.route('**/*.webp', route => route.abort());
+  await phone.launch('offers');
+  const placeholder = phone
+    .getButton(/usually/)
+    .first()
+    .locator('svg');
+  await expect(placeholder).toBeVisible();
+  await phone.setDevice({ network: 'offline' });
+  await page.unroute('**/*.webp');
+
+  await phone.setDevice({ network: 'online' });
+
+  await expect(placeholder).toBeHidden();
+});

@@ -96,7 +96,7 @@ async function addOffer(office) {
   await openMenuItem(office, 'Offers');
   await clickButton(office, 'New offer');
   await pickOption(office, 'Product', 'Quinces');
-  await fillFields(office, { 'Offer price': '1,05' });
+  await fillFields(office, { 'Offer price per kg': '1,05' });
   await saveForm(office);
 }
 

@@ -6,6 +6,7 @@ import { resolveProjectPath } from '@punnet/server/platform/paths';
 import { getQuizRecord } from '@punnet/server/quiz/quizzes';
 import { listRecipes } from '@punnet/server/recipes/recipes';
 import { createTestDraw } from '@punnet/server/test/drawFactories';
+import { setUpTestGame } from '@punnet/server/test/gameFactories';
 import { createTestQuiz } from '@punnet/server/test/quizFactories';
 
 import { expect, test } from '../support/office';
@@ -137,4 +138,18 @@ test('a reward is given once when its response is lost and the admin retries', a
 
   await office.getByRole('tab', { name: 'Rewards' }).click();
   await expect(office.getByRole('row', { name: 'With our apologies €7.50' })).toHaveCount(1);
+});
+
+test('the Game page shows another editor’s change instead of overwriting it', async ({
+  office,
+  server,
+}) => {
+  await openMenuItem(office, 'Game');
+  await office.getByLabel('Valid for (days)').fill('30');
+  await setUpTestGame(server, { winOneIn: 50 });
+
+  await clickButton(office, 'Save');
+
+  await expect(office.getByText('Someone else has changed this game')).toBeVisible();
+  await expect(office.getByLabel('Odds of winning: 1 in')).toHaveValue('50');
 });

@@ -94,3 +94,12 @@ test('cooking from a receipt adds only the missing ingredients', async ({ phone,
   }
   await expect(page.getByRole('checkbox', { name: /prawns|Onions|Garlic/ })).toHaveCount(0);
 });
+
+test('a recipe cannot be set to fewer than one serving', async ({ phone }) => {
+  await phone.launch(`recipes/${getDemoId('recipe', 'Banana pancakes')}`, { email: null });
+
+  await phone.getButton('Fewer servings').click({ clickCount: 3 });
+
+  await expect(phone.getText('1 serving')).toBeVisible();
+  await expect(phone.getButton('Fewer servings')).toBeDisabled();
+});

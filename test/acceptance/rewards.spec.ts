@@ -22,7 +22,7 @@ test('a whole sale runs from the scan to a spent voucher and a refund', async ({
   await app.getByRole('button', { name: 'Back' }).click();
 
   await till.getByRole('button', { name: 'Refund this sale' }).click();
-  await expect(app.getByRole('button', { name: 'New receipt, −€8.35' })).toBeVisible();
+  await expect(app.getByRole('button', { name: 'New receipt, €8.35 back' })).toBeVisible();
   await app.getByRole('button', { name: /^Rewards/ }).click();
   await expect(app.getByRole('button', { name: /^€5 voucher.*Expires/ })).toBeVisible();
 });

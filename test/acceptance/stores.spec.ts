@@ -22,7 +22,7 @@ test("a member opens another store's offer, then makes it their store", async ({
   await phone.launch(`stores/${storeId}`);
 
   await phone.tap(/^Paris only/);
-  await expect(phone.getText('You save')).toBeVisible();
+  await expect(phone.getText('You save per kg')).toBeVisible();
   await phone.tap('Back');
   await phone.tap('Make this my store');
   await expect(phone.getText('My store')).toBeVisible();

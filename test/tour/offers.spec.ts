@@ -12,6 +12,11 @@ test('Offers', async ({ phone, inspectScreen }) => {
   await inspectScreen('offer');
 
   await phone.tap('Back');
+  await phone.page.getByRole('tab', { name: 'Fish' }).click();
+  await expect(phone.getButton(/^Scallops/)).toBeVisible();
+  await expect(phone.getButton(/^Leeks/)).toBeHidden();
+  await inspectScreen('offers-department');
+
   await phone.tap(/Change store/);
   await expect(phone.page.getByRole('radio').first()).toBeVisible();
   await inspectScreen('store-picker');

@@ -1,7 +1,6 @@
 import { getDemoDrawId } from '@punnet/dev/demo/loadDraws';
 import { quizRoutes } from '@punnet/domain/quiz';
 import { createTestMember } from '@punnet/server/test/factories';
-import { createTestQuiz } from '@punnet/server/test/quizFactories';
 
 import { expect, test } from '../support/office';
 
@@ -21,7 +20,6 @@ test('recipes, quizzes, the game and gifts in the back office', async ({
   server,
   inspectOfficePage,
 }) => {
-  await createTestQuiz(server);
   for (const name of RESOURCE_NAMES) {
     await office.goto(`/office/#/${name}`);
     await expect(office.getByRole('table')).toBeVisible();
@@ -30,11 +28,16 @@ test('recipes, quizzes, the game and gifts in the back office', async ({
     await inspectOfficePage(`${name}-form`);
   }
 
-  const { id } = await createTestQuiz(server);
-  await (await createTestMember(server)).call(quizRoutes.startQuizAttempt, { params: { id } });
+  const member = await createTestMember(server);
+  const { id } = (await member.call(quizRoutes.getCurrentQuiz)).body.quiz;
+  await member.call(quizRoutes.startQuizAttempt, { params: { id } });
   await office.goto(`/office/#/quizzes/${id}`);
   await expect(office.getByText('Members have played this quiz')).toBeVisible();
   await inspectOfficePage('quizzes-played');
+  await clickRole(office, 'button', 'Stop the voucher');
+  await inspectOfficePage('quizzes-stop-voucher');
+  await clickRole(office, 'button', 'Stop it');
+  await expect(office.getByText('A pass no longer earns a voucher')).toBeVisible();
 
   await office.goto('/office/#/game');
   await office.getByLabel('Odds of winning: 1 in').fill('12');

@@ -17,16 +17,16 @@ test('receipts and Use first', async ({ phone, inspectScreen }) => {
 
   await phone.fill('Product or store', 'prawns');
   await phone.tap(/Tuesday 5 January/);
-  await expect(phone.getButton('King prawns, Today')).toBeVisible();
+  await expect(phone.getButton('King prawns, Use today')).toBeVisible();
   await inspectScreen('receipt');
 
-  await phone.tap('King prawns, Today');
+  await phone.tap('King prawns, Use today');
   await expect(phone.page.getByRole('dialog')).toBeVisible();
   await inspectScreen('use-first-sheet');
 
   await phone.tap('Mark as used');
   await phone.tap('Undo');
-  await phone.tap('King prawns, Today');
+  await phone.tap('King prawns, Use today');
   await phone.tap('Mark as frozen');
   await phone.tap('See all: Use first');
   await expect(phone.getButton('Mark as used: Rib-eye steak')).toBeVisible();

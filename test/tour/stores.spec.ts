@@ -4,7 +4,7 @@ import { expect, test } from '../support/tour';
 
 test('finding a store', async ({ phone, inspectScreen }) => {
   await phone.launch('stores');
-  await expect(phone.getButton(/^Bordeaux/)).toBeVisible();
+  await expect(phone.getButton(/^Bordeaux.*Open until \d\d:\d\d/)).toBeVisible();
   await inspectScreen('stores');
 
   await phone.tap('Use my location');

@@ -2,7 +2,7 @@ import { radii, spacing } from '@punnet/brand/tokens';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createStyles } from '../libs/theme';
+import { createStyles, useTheme } from '../libs/theme';
 import { useIsShortWindow } from '../libs/useIsShortWindow';
 import { Drawing, type DrawingSource } from './Drawing';
 import { Column } from './Stack';
@@ -19,7 +19,8 @@ interface EmptyStateProps {
 /** Fills a screen, or a list, that has nothing to show. */
 export function EmptyState({ drawing, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
-  const isCompact = useIsShortWindow();
+  const { isLargeText } = useTheme();
+  const isCompact = useIsShortWindow() || isLargeText;
   return (
     <ScrollView
       alwaysBounceVertical={false}

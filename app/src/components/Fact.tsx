@@ -55,8 +55,8 @@ export function Fact({ icon, label, value, isSingleLine = false, onPress }: Fact
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+const useStyles = createStyles(({ colors, isLargeText }) => ({
+  row: { flexDirection: 'row', alignItems: isLargeText ? 'flex-start' : 'center', gap: spacing.md },
   disc: {
     width: 40,
     height: 40,

@@ -3,28 +3,53 @@ import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../libs/theme';
+import { useIsNarrowWindow } from '../libs/useIsNarrowWindow';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-interface FiguresProps {
-  figures: { value: string; label: string }[];
+interface FigureProps {
+  value: string;
+  label: string;
+  onPress?: () => void;
+}
+
+function Figure({ value, label, onPress }: FigureProps): ReactNode {
+  const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
+  const content = (
+    <>
+      <Text variant={isNarrow ? 'price' : 'title'} color="brandText" align="center">
+        {value}
+      </Text>
+      <Text variant="small" color="muted" align="center">
+        {label}
+      </Text>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible style={styles.figure}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable label={`${label}: ${value}`} onPress={onPress} style={styles.figure}>
+      {content}
+    </Touchable>
+  );
 }
 
 /** Two or three headline numbers on one panel. */
-export function Figures({ figures }: FiguresProps): ReactNode {
+export function Figures({ figures }: { figures: FigureProps[] }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.panel}>
-      {figures.map(({ value, label }, index) => (
-        <Fragment key={label}>
+      {figures.map((figure, index) => (
+        <Fragment key={figure.label}>
           {index > 0 && <View style={styles.divider} />}
-          <View accessible style={styles.figure}>
-            <Text variant="price" color="brandText" align="center">
-              {value}
-            </Text>
-            <Text variant="small" color="muted" align="center">
-              {label}
-            </Text>
-          </View>
+          <Figure {...figure} />
         </Fragment>
       ))}
     </View>

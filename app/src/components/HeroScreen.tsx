@@ -7,6 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '../libs/theme';
+import { useChangeEffect } from '../libs/useChangeEffect';
 import { useIsShortWindow } from '../libs/useIsShortWindow';
 import { Drawing, type DrawingSource } from './Drawing';
 import { IconButton } from './IconButton';
@@ -17,11 +18,12 @@ import { Column } from './Stack';
 import { Text } from './Text';
 
 const HERO_HEIGHT = 250;
-const SHORT_WINDOW_HERO_HEIGHT = 170;
+const COMPACT_HERO_HEIGHT = 170;
 const BACKDROP_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 export function useHeroHeight(): number {
-  return useIsShortWindow() ? SHORT_WINDOW_HERO_HEIGHT : HERO_HEIGHT;
+  const { isLargeText } = useTheme();
+  return useIsShortWindow() || isLargeText ? COMPACT_HERO_HEIGHT : HERO_HEIGHT;
 }
 
 interface HeroScreenProps {
@@ -34,6 +36,8 @@ interface HeroScreenProps {
   action?: ReactNode;
   /** A Footer. */
   footer?: ReactNode;
+  /** A change returns the content to its top. A `key` would also drop the keyboard's padding. */
+  contentKey?: string;
   children: ReactNode;
 }
 
@@ -44,6 +48,7 @@ export function HeroScreen({
   hero,
   action,
   footer,
+  contentKey,
   children,
 }: HeroScreenProps): ReactNode {
   const styles = useStyles();
@@ -51,9 +56,12 @@ export function HeroScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const scrollView = useRef<ScrollView>(null);
   const sheetTop = useRef(HERO_HEIGHT);
   const [isSheetUnderButtons, setIsSheetUnderButtons] = useState(false);
   const tintStyle = { backgroundColor: colors[tint] };
+
+  useChangeEffect(contentKey, () => scrollView.current?.scrollTo({ y: 0, animated: false }));
 
   return (
     <ScreenFrame>
@@ -77,6 +85,7 @@ export function HeroScreen({
         </View>
         <View style={styles.action}>{action}</View>
         <ScrollView
+          ref={scrollView}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
           onScroll={({ nativeEvent }) =>

@@ -2,6 +2,7 @@ import { type ColorName, radii, spacing } from '@punnet/brand/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTheme } from '../libs/theme';
 import { Icon, type IconName } from './Icon';
 import { Panel } from './Panel';
 import { Text } from './Text';
@@ -13,9 +14,10 @@ interface NoticeProps {
 }
 
 export function Notice({ icon, message, tint = 'peach' }: NoticeProps): ReactNode {
+  const { isLargeText } = useTheme();
   return (
     <Panel tint={tint} style={styles.notice}>
-      <Icon name={icon} />
+      {!isLargeText && <Icon name={icon} />}
       <Text variant="label" style={styles.message}>
         {message}
       </Text>

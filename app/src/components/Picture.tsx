@@ -4,8 +4,9 @@ import type { ImageSet, ImageSize } from '@punnet/domain/media';
 import { type ReactNode, useState } from 'react';
 import { Image, type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { useApiUrl } from '../libs/network';
+import { useApiUrl, useIsOnline } from '../libs/network';
 import { createStyles, useTheme } from '../libs/theme';
+import { useChangeEffect } from '../libs/useChangeEffect';
 import { Drawing } from './Drawing';
 
 interface PictureProps {
@@ -22,10 +23,18 @@ export function Picture({ image, size, tint, style }: PictureProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const apiUrl = useApiUrl();
+  const isOnline = useIsOnline();
+  const [retryCount, setRetryCount] = useState(0);
   const [failedUri, setFailedUri] = useState<string>();
   const uri = image && apiUrl + image[size];
   const isMissing = uri === null || uri === failedUri;
   const hasHalo = tint !== undefined && size !== 'small';
+
+  useChangeEffect(isOnline, () => {
+    if (isOnline && uri === failedUri) {
+      setRetryCount(retryCount + 1);
+    }
+  });
 
   return (
     <View aria-hidden style={[styles.slot, tint && { backgroundColor: colors[tint] }, style]}>
@@ -33,8 +42,8 @@ export function Picture({ image, size, tint, style }: PictureProps): ReactNode {
       {isMissing && <Drawing source={PlaceholderDrawing} width="40%" />}
       {uri !== null && (
         <Image
-          // A recycled list row must not show its previous picture.
-          key={uri}
+          // A new Image repeats a failed request, and never shows a recycled row's previous picture.
+          key={`${uri}#${retryCount}`}
           source={{ uri }}
           resizeMode={image?.isCutout ? 'contain' : 'cover'}
           onError={() => setFailedUri(uri)}

@@ -1,8 +1,8 @@
 import { sizes, spacing, type TextVariant } from '@punnet/brand/tokens';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { Row } from './Stack';
+import { createStyles } from '../libs/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,8 +17,9 @@ export function SectionHeader({
   titleVariant = 'heading',
   action,
 }: SectionHeaderProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Row gap="md" style={styles.header}>
+    <View style={styles.header}>
       <Text role="heading" variant={titleVariant} style={styles.title}>
         {title}
       </Text>
@@ -28,17 +29,19 @@ export function SectionHeader({
           onPress={action.onPress}
           style={styles.action}
         >
-          <Text variant="label" color="brandText" align="right">
+          <Text variant="label" color="brandText">
             {action.label}
           </Text>
         </Touchable>
       )}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget },
-  title: { flex: 1, paddingVertical: spacing.sm },
-  action: { maxWidth: '45%', justifyContent: 'center' },
-});
+const useStyles = createStyles(({ isLargeText }) => ({
+  header: isLargeText
+    ? { alignItems: 'flex-start', paddingVertical: spacing.sm }
+    : { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
+  title: isLargeText ? {} : { flex: 1, paddingVertical: spacing.sm },
+  action: { maxWidth: isLargeText ? '100%' : '45%', justifyContent: 'center' },
+}));

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, useTheme } from '../libs/theme';
+import { useIsNarrowWindow } from '../libs/useIsNarrowWindow';
 import { Drawing, type DrawingSource } from './Drawing';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -26,15 +27,16 @@ export function ShortcutTile({
   onPress,
 }: ShortcutTileProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
+  const isStacked = useIsNarrowWindow() && !isLargeText;
   return (
     <Touchable
       label={`${title}, ${status}`}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors[tint] }]}
+      style={[styles.tile, isStacked && styles.stackedTile, { backgroundColor: colors[tint] }]}
     >
       <Drawing source={drawing} width={40} />
-      <Column fill>
+      <Column fill={!isStacked}>
         <Text variant="label" numberOfLines={2}>
           {title}
         </Text>
@@ -61,4 +63,5 @@ const useStyles = createStyles(({ isLargeText }) => ({
     padding: spacing.md,
     borderRadius: radii.tile,
   },
+  stackedTile: { flexDirection: 'column', alignItems: 'flex-start' },
 }));

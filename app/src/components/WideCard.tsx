@@ -27,7 +27,7 @@ export function WideCard({
   onPress,
 }: WideCardProps): ReactNode {
   const styles = useStyles();
-  // An inverse card would glare in the dark theme, where it has a tint instead.
+  // An inverse card would glare in the dark theme, where it has an outline instead.
   const isInverse = useTheme().colorScheme === 'light' && isHighlighted;
   const label = [eyebrow, title, detail].filter(Boolean).join(', ');
   return (
@@ -65,7 +65,10 @@ const useStyles = createStyles(({ colors, colorScheme, isLargeText }) => ({
     borderRadius: radii.banner,
     backgroundColor: colors.panel,
   },
-  highlighted: { backgroundColor: colorScheme === 'light' ? colors.ink : colors.peach },
+  highlighted:
+    colorScheme === 'light'
+      ? { backgroundColor: colors.ink }
+      : { borderWidth: 1, borderColor: colors.brand },
   // With large text, the wide basis moves the text under the art.
   text: { flexGrow: 1, flexBasis: isLargeText ? '85%' : 0 },
 }));

@@ -1,8 +1,11 @@
+import { countDaysBetween, getLocalDate } from '@punnet/domain/calendar';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PROMO_ART_WIDTH, PromoBanner } from '../../components/PromoBanner';
+import { useChain } from '../../services/useChain';
+import { useChainToday } from '../../services/useServerTime';
 import { Crate } from './Crate';
 import { DrawCard } from './DrawCard';
 import { useDrawStatusText } from './drawText';
@@ -13,6 +16,8 @@ export function DrawBanner({ draw, entry }: DrawWithEntry): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const statusText = useDrawStatusText({ draw, entry });
+  const closingDate = getLocalDate(draw.closesAt, useChain().timeZone);
+  const daysLeft = countDaysBetween(useChainToday(), closingDate);
   const { contest } = draw;
 
   if (!contest || draw.status !== 'open') {
@@ -20,13 +25,9 @@ export function DrawBanner({ draw, entry }: DrawWithEntry): ReactNode {
   }
   return (
     <PromoBanner
-      eyebrow={statusText}
+      eyebrow={entry ? statusText : t('draws.banner.contestEyebrow', { count: daysLeft })}
       title={entry ? t('draws.headline.basketEnteredTitle') : t('draws.banner.contestTitle')}
-      actionLabel={
-        entry
-          ? t('draws.banner.enteredAction')
-          : t('draws.banner.contestAction', { count: contest.slotCount })
-      }
+      actionLabel={entry ? t('draws.banner.enteredAction') : t('draws.fillBasket')}
       art={<Crate products={entry?.basket ?? contest.houseBasket} width={PROMO_ART_WIDTH} />}
       onPress={() => navigation.navigate('Draw', { drawId: draw.id })}
     />

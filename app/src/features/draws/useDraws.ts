@@ -89,7 +89,8 @@ export function useDraw(drawId: string): Loadable<DrawWithEntry> {
   const entry = member ? (entryQuery.data ?? listedItem)?.entry : null;
   const item =
     draw && entry !== undefined ? { draw: applyCurrentStatus(draw, now), entry } : undefined;
-  useResultPolling(item ? [item] : []);
+  // `useDraws` already polls for the draws of its page.
+  useResultPolling(item && !listedItem ? [item] : []);
 
   return {
     data: item,

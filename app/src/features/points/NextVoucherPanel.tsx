@@ -23,7 +23,7 @@ export function NextVoucherPanel({ points, children }: NextVoucherPanelProps): R
     <Panel>
       <Row spread wrap gap="xs">
         <Text variant="label">{title}</Text>
-        <Text variant="small" color="muted">
+        <Text variant="price" color="brandText">
           {t('rewards.pointsOfTarget', {
             points: formatNumber(points),
             target: formatNumber(pointsPerVoucher),

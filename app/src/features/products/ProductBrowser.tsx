@@ -1,6 +1,7 @@
 import MagnifierDrawing from '@punnet/brand/drawings/magnifier.svg';
 import { spacing } from '@punnet/brand/tokens';
 import { type Department, filterProducts, type Product } from '@punnet/domain/products';
+import partition from 'lodash/partition';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,22 +13,25 @@ import { SearchField } from '../../components/SearchField';
 import { TileGrid, TileGridSkeleton } from '../../components/TileGrid';
 import { DepartmentTabs } from './DepartmentTabs';
 import { useCatalogue } from './useCatalogue';
+import { useFavouriteIds } from './useFavouriteIds';
 
 interface ProductBrowserProps {
-  renderTile: (product: Product) => ReactNode;
+  renderTile: (product: Product, isFavourite: boolean) => ReactNode;
 }
 
-/** The catalogue as a grid, under department tabs and a search field. */
+/** The catalogue as a grid with the favourites first, under department tabs and a search field. */
 export function ProductBrowser({ renderTile }: ProductBrowserProps): ReactNode {
   const { t } = useTranslation();
   const catalogue = useCatalogue();
   const [department, setDepartment] = useState<Department>();
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
-  const products = useMemo(
-    () => filterProducts(catalogue.data ?? [], { department, q: deferredSearchText }),
-    [catalogue.data, department, deferredSearchText],
-  );
+  const favouriteIds = useFavouriteIds().data;
+  const favouriteIdSet = useMemo(() => new Set(favouriteIds), [favouriteIds]);
+  const products = useMemo(() => {
+    const matches = filterProducts(catalogue.data ?? [], { department, q: deferredSearchText });
+    return partition(matches, product => favouriteIdSet.has(product.id)).flat();
+  }, [catalogue.data, department, deferredSearchText, favouriteIdSet]);
 
   const emptyState = (
     <EmptyState
@@ -60,7 +64,7 @@ export function ProductBrowser({ renderTile }: ProductBrowserProps): ReactNode {
           <TileGrid
             key={department}
             items={products}
-            renderTile={renderTile}
+            renderTile={product => renderTile(product, favouriteIdSet.has(product.id))}
             emptyState={emptyState}
             onRefresh={catalogue.refetch}
           />

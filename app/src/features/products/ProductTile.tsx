@@ -9,10 +9,21 @@ import { Chip } from '../../components/Chip';
 import { PictureTile } from '../../components/PictureTile';
 import { useChainToday } from '../../services/useServerTime';
 
-export const ProductTile = memo(function ProductTile({ product }: { product: Product }): ReactNode {
+interface ProductTileProps {
+  product: Product;
+  isFavourite?: boolean;
+}
+
+export const ProductTile = memo(function ProductTile({
+  product,
+  isFavourite = false,
+}: ProductTileProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const month = getMonth(useChainToday());
+  const seasonChip = isInSeason(product, month) && (
+    <Chip tone="page" label={t('products.inSeason')} />
+  );
 
   return (
     <PictureTile
@@ -22,7 +33,7 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
       subtitle={compact([t(`common.departments.${product.department}`), product.origin]).join(
         ' · ',
       )}
-      badge={isInSeason(product, month) && <Chip tone="page" label={t('products.inSeason')} />}
+      badge={isFavourite ? <Chip tone="brand" label={t('products.favouriteBadge')} /> : seasonChip}
       onPress={() => navigation.navigate('Product', { productId: product.id })}
     />
   );

@@ -20,7 +20,7 @@ export function formatRelativeDay(date: string, today: string, t: TFunction): st
   return formatDate(date, distanceDays <= MAX_YEARLESS_DISTANCE_DAYS ? 'dayMonth' : 'dayMonthYear');
 }
 
-/** For example "best used by tomorrow" or "best by about Saturday". */
+/** For example "best by tomorrow" or "best by about Saturday". */
 export function formatBestBy(bestBy: string, today: string, t: TFunction): string {
   const day = formatRelativeDay(bestBy, today, t);
   return countDaysBetween(today, bestBy) <= 1

@@ -10,6 +10,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsOnline } from '../../libs/network';
+import { useAnnouncement } from '../../libs/useAnnouncement';
 import { formatPlace } from './storeText';
 import type { PlaceSearch } from './usePlaceSearch';
 
@@ -46,12 +47,16 @@ export function PlaceSearchStatus({ search, isUnknownPlace }: PlaceSearchStatusP
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { text, place, otherPlaces, isLoading, error } = search;
+  const placeText = place && t('stores.nearPlace', { place: formatPlace(place) });
+  const unknownPlaceText = t('stores.unknownPlace', { text });
+  const isConfirmedUnknown = isUnknownPlace && !isLoading && !error;
+  useAnnouncement(isConfirmedUnknown ? unknownPlaceText : placeText);
 
   if (place || isLoading) {
     return (
       <>
-        <Text aria-live="polite" variant="capitals" color="muted">
-          {place ? t('stores.nearPlace', { place: formatPlace(place) }) : t('stores.searching')}
+        <Text variant="capitals" color="muted">
+          {placeText ?? t('stores.searching')}
         </Text>
         {otherPlaces.length > 0 && <OtherPlaces search={search} />}
       </>
@@ -66,7 +71,7 @@ export function PlaceSearchStatus({ search, isUnknownPlace }: PlaceSearchStatusP
   if (error) {
     return <ErrorState isInline error={error} onRetry={search.retry} />;
   }
-  return <Notice icon="help-circle-outline" message={t('stores.unknownPlace', { text })} />;
+  return <Notice icon="help-circle-outline" message={unknownPlaceText} />;
 }
 
 const styles = StyleSheet.create({

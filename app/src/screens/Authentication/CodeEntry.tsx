@@ -61,6 +61,7 @@ export function CodeEntry({
       />
       <OtpInput
         ref={input}
+        type="numeric"
         numberOfDigits={SIGN_IN_CODE_LENGTH}
         focusColor={colors.ink}
         hideStick

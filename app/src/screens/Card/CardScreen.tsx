@@ -57,8 +57,12 @@ function CardContent(): ReactNode {
 
 export function CardScreen(): ReactNode {
   const { t } = useTranslation();
+  const isCardActive = useCard().card?.status === 'active';
   return (
-    <Screen toolbar={<TabToolbar title={t('card.title')} />}>
+    <Screen
+      toolbar={<TabToolbar title={t('card.title')} />}
+      offlineMessage={isCardActive ? t('card.offlineBanner') : undefined}
+    >
       <MembersOnly
         drawing={MemberCardDrawing}
         title={t('card.joinTitle')}

@@ -62,17 +62,15 @@ export function NewReceiptCard(): ReactNode {
   if (!isNew) {
     return null;
   }
+  const amount = formatMoney(Math.abs(receipt.totalCents));
+  const total = receipt.totalCents < 0 ? t('receipts.amountBack', { amount }) : amount;
   return (
     <WideCard
       isHighlighted
       art={<Drawing source={ReceiptDrawing} width={48} />}
       eyebrow={t('receipts.newReceipt')}
-      title={`${formatMoney(receipt.totalCents)} · ${formatPointsEarned(receipt.pointsEarned, t)}`}
-      detail={
-        receipt.totalCents < 0
-          ? `${t('receipts.moneyBack')} · ${receipt.storeName}`
-          : receipt.storeName
-      }
+      title={`${total} · ${formatPointsEarned(receipt.pointsEarned, t)}`}
+      detail={receipt.storeName}
       onPress={() => openReceipt(receipt.id)}
     />
   );

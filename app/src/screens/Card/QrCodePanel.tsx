@@ -17,6 +17,8 @@ import { useKeepAwake } from '../../services/useKeepAwake';
 const MODULE_COUNT = 25;
 const QUIET_ZONE_MODULE_COUNT = 4;
 const MAX_PANEL_WIDTH = 270;
+/** Keeps the whole ticket above the tab bar of a short phone. */
+const MAX_HEIGHT_FRACTION = 0.4;
 
 function useFullBrightness(): void {
   const { brightness } = useServices();
@@ -38,7 +40,12 @@ export function QrCodePanel({
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const panelWidth = Math.min(MAX_PANEL_WIDTH, useWindowDimensions().width - 4 * spacing.gutter);
+  const { width, height } = useWindowDimensions();
+  const panelWidth = Math.min(
+    MAX_PANEL_WIDTH,
+    width - 4 * spacing.gutter,
+    height * MAX_HEIGHT_FRACTION,
+  );
   // Whole points keep the edges of the modules sharp.
   const moduleSize = Math.floor(panelWidth / (MODULE_COUNT + 2 * QUIET_ZONE_MODULE_COUNT));
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/BottomSheet';
@@ -27,6 +27,10 @@ export function ReuseBasketButton({
   const navigation = useNavigation();
   const toast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
+  const draft = useMemo(
+    () => createBasketDraftStore(storage, memberId, drawId),
+    [storage, memberId, drawId],
+  );
 
   function openPicker(): void {
     setIsConfirming(false);
@@ -34,13 +38,10 @@ export function ReuseBasketButton({
   }
 
   function replaceDraft(): void {
-    createBasketDraftStore(storage, memberId, drawId)
-      .set({ pickedIds, skippedIds: [] })
-      .then(openPicker, toast.showError);
+    draft.set({ pickedIds, skippedIds: [] }).then(openPicker, toast.showError);
   }
 
   async function reuseBasket(): Promise<void> {
-    const draft = createBasketDraftStore(storage, memberId, drawId);
     await draft.load();
     if (draft.get()?.pickedIds.length) {
       setIsConfirming(true);

@@ -9,7 +9,7 @@ import { Fact } from '../../components/Fact';
 import { Headline } from '../../components/Headline';
 import { HeroScreen } from '../../components/HeroScreen';
 import { Footer } from '../../components/Screen';
-import { Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { useChain } from '../../services/useChain';
 import { GameFigures } from './GameFigures';
 import { GameHero } from './GameHero';
@@ -37,10 +37,12 @@ export function GameIntro({ terms, playsLeft, play }: GameIntroProps): ReactNode
         </Footer>
       }
     >
-      <Row>
-        <Chip label={t('game.eyebrow')} />
-      </Row>
-      <Headline title={t('game.title')} message={t('game.introMessage', { value })} />
+      <Column gap="sm">
+        <Row>
+          <Chip label={t('game.eyebrow')} />
+        </Row>
+        <Headline title={t('game.title')} message={t('game.introMessage', { value })} />
+      </Column>
       <GameFigures terms={terms} playsLeft={playsLeft} />
       <Fact icon="dice-outline" label={t('game.chanceLabel')} value={t('game.chanceValue')} />
       <Fact

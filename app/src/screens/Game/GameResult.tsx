@@ -11,7 +11,7 @@ import { Headline } from '../../components/Headline';
 import { HeroScreen } from '../../components/HeroScreen';
 import { Notice } from '../../components/Notice';
 import { Footer } from '../../components/Screen';
-import { Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { useGameStatus } from '../../features/game/useGameStatus';
 import { RewardTicket } from '../../features/rewards/RewardTicket';
 import { useAnnouncement } from '../../libs/useAnnouncement';
@@ -36,9 +36,7 @@ export function GameResult({ session, hasPageFailed, play }: GameResultProps): R
   // A play whose reply was lost can be retried, even if it was the day's last.
   const canPlay = availability === 'open' || play.isError || play.isPending;
   const statusText =
-    availability === 'open'
-      ? t('game.playsLeft', { count: status.playsLeft })
-      : t(`game.unavailable.${availability}.title`);
+    availability === 'open' ? t('game.eyebrow') : t(`game.unavailable.${availability}.title`);
 
   useAnnouncement(title);
 
@@ -50,16 +48,23 @@ export function GameResult({ session, hasPageFailed, play }: GameResultProps): R
       footer={
         <Footer>
           {canPlay && <PlayButton label={t('game.playAgain')} play={play} />}
-          <Button variant="outline" label={t('game.done')} onPress={() => navigation.goBack()} />
+          <Button
+            variant={canPlay ? 'link' : 'outline'}
+            isCompact={canPlay}
+            label={t('game.done')}
+            onPress={() => navigation.goBack()}
+          />
         </Footer>
       }
     >
-      <Row>
-        <Chip label={statusText} />
-      </Row>
-      <Headline title={title} message={t(`game.${result}Message`)} />
+      <Column gap="sm">
+        <Row>
+          <Chip label={statusText} />
+        </Row>
+        <Headline title={title} message={t(`game.${result}Message`)} />
+      </Column>
       {reward && <RewardTicket reward={reward} />}
-      {!reward && status.terms && <GameFigures terms={status.terms} playsLeft={status.playsLeft} />}
+      {status.terms && <GameFigures terms={status.terms} playsLeft={status.playsLeft} />}
       {hasPageFailed && (
         <Notice icon="alert-circle-outline" tint="panel" message={t('game.pageFailed')} />
       )}

@@ -19,11 +19,14 @@ function StoreLine({ store }: { store: Store }): ReactNode {
   const styles = useStyles();
   const status = useOpeningStatus(store);
   return (
-    <Row gap="xs">
-      <Icon name="location-outline" size={14} color="muted" />
-      <Text variant="small" color="muted" style={styles.storeText}>
-        {store.name} · <OpeningStatusText status={status} />
-      </Text>
+    <Row wrap style={styles.storeLine}>
+      <Row gap="xs" style={styles.storeName}>
+        <Icon name="location-outline" size={14} color="muted" />
+        <Text variant="small" color="muted" style={styles.storeText}>
+          {store.name}
+        </Text>
+      </Row>
+      <OpeningStatusText status={status} />
     </Row>
   );
 }
@@ -62,6 +65,8 @@ export function Greeting(): ReactNode {
 const useStyles = createStyles(({ colors, isLargeText }) => ({
   greeting: { flexDirection: isLargeText ? 'column' : 'row', marginBottom: spacing.sm },
   text: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  storeLine: { columnGap: spacing.sm },
+  storeName: { maxWidth: '100%' },
   storeText: { flexShrink: 1 },
   points: {
     alignSelf: 'flex-start',

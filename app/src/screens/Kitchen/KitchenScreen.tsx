@@ -15,8 +15,8 @@ import { RecipeBrowser } from './RecipeBrowser';
 
 const SECTIONS = ['recipes', 'products'] as const;
 
-function renderProductTile(product: Product): ReactNode {
-  return <ProductTile product={product} />;
+function renderProductTile(product: Product, isFavourite: boolean): ReactNode {
+  return <ProductTile product={product} isFavourite={isFavourite} />;
 }
 
 export function KitchenScreen({

@@ -1,3 +1,4 @@
+import { formatFaceValue } from '@punnet/domain/points';
 import { privacyRoutes, PURGE_DEADLINE_DAYS } from '@punnet/domain/privacy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,9 +22,9 @@ function LegalDocument({ name }: { name: 'rules' | 'privacy' }): ReactNode {
     returnObjects: true,
     companyName,
     contactAdvice,
-    pointPrice: chain.formatMoney(chain.centsPerPoint),
+    pointPrice: formatFaceValue(chain.centsPerPoint, chain.currency),
     pointsPerVoucher: chain.pointsPerVoucher,
-    voucherValue: chain.formatMoney(chain.voucherValueCents),
+    voucherValue: formatFaceValue(chain.voucherValueCents, chain.currency),
     voucherValidityDays: chain.voucherValidityDays,
     deletionUrl: api.baseUrl + privacyRoutes.getDeletionPage.path,
     purgeDays: PURGE_DEADLINE_DAYS,
@@ -37,9 +38,7 @@ function LegalDocument({ name }: { name: 'rules' | 'privacy' }): ReactNode {
             <Text role="heading" variant="heading">
               {section.heading}
             </Text>
-            <Text selectable color="muted">
-              {section.text}
-            </Text>
+            <Text selectable>{section.text}</Text>
           </Column>
         ))}
       </ScrollBody>

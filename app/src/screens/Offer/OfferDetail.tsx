@@ -51,7 +51,7 @@ export function OfferDetail({ offer, store }: { offer: Offer; store: Store }): R
       </Column>
       <Fact
         icon="pricetag-outline"
-        label={t('offers.youSave')}
+        label={product.unit === 'kg' ? t('offers.youSavePerKg') : t('offers.youSave')}
         value={t('offers.saving', {
           amount: formatMoney(offer.regularPriceCents - offer.priceCents),
           regularPrice: formatMoney(offer.regularPriceCents),

@@ -11,6 +11,8 @@ import type { IconName } from '../../components/Icon';
 import { Footer } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { AddToListButton } from '../../features/list/AddToListButtons';
+import { DiscountBadge } from '../../features/offers/DiscountBadge';
+import { useOffersByProduct } from '../../features/offers/useOffersByProduct';
 import { PurchaseNotice } from '../../features/receipts/PurchaseNotice';
 import { ProductRecipesSection } from '../../features/recipes/ProductRecipesSection';
 import { useMember } from '../../services/useMember';
@@ -31,6 +33,7 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
   const { t } = useTranslation();
   const member = useMember();
   const month = getMonth(useChainToday());
+  const offer = useOffersByProduct().get(product.id);
 
   return (
     <HeroScreen
@@ -46,6 +49,7 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
     >
       <Column gap="sm">
         <Row wrap gap="sm">
+          {offer && <DiscountBadge offer={offer} />}
           <Chip label={t(`common.departments.${product.department}`)} />
           {isInSeason(product, month) && <Chip tone="good" label={t('products.inSeason')} />}
           {product.isArchived && <Chip tone="neutral" label={t('products.noLongerSold')} />}
@@ -56,7 +60,7 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
         <SeasonStrip seasonMonths={product.seasonMonths} currentMonth={month} />
       )}
       <PurchaseNotice productId={product.id} />
-      {!product.isArchived && <PriceFact product={product} />}
+      {!product.isArchived && <PriceFact product={product} offer={offer} />}
       {product.tips !== '' && (
         <Fact icon="bulb-outline" label={t('products.tip')} value={product.tips} />
       )}

@@ -65,6 +65,14 @@ export function MemberHeader({ member }: { member: Member }): ReactNode {
   const rewards = useRewards('available').data?.items;
   const favouriteIds = useFavouriteIds().data;
 
+  function openProducts(): void {
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Kitchen', params: { section: 'products' } },
+      { pop: true },
+    );
+  }
+
   return (
     <Column gap="xs">
       <Identity title={member.firstName} detail={member.email} maxDetailLines={1} />
@@ -76,9 +84,21 @@ export function MemberHeader({ member }: { member: Member }): ReactNode {
       />
       <Figures
         figures={[
-          { label: t('profile.points'), value: formatCount(card?.points) },
-          { label: t('profile.rewards'), value: formatCount(rewards?.length) },
-          { label: t('profile.favourites'), value: formatCount(favouriteIds?.length) },
+          {
+            label: t('profile.points'),
+            value: formatCount(card?.points),
+            onPress: () => navigation.navigate('PointsHistory'),
+          },
+          {
+            label: t('profile.rewards'),
+            value: formatCount(rewards?.length),
+            onPress: () => navigation.navigate('Rewards'),
+          },
+          {
+            label: t('profile.favourites'),
+            value: formatCount(favouriteIds?.length),
+            onPress: openProducts,
+          },
         ]}
       />
     </Column>

@@ -50,6 +50,11 @@ export function FeedbackCard({ question }: { question: ClosedQuestion }): ReactN
 
   return (
     <Panel tint={product?.department ?? 'cheese'} style={styles.card}>
+      {!isCompact && (
+        <Text variant="bodyStrong" align="center">
+          {question.text}
+        </Text>
+      )}
       {!isCompact && product && (
         <ScaleIn>
           <Picture image={product.image} size="medium" style={styles.disc} />

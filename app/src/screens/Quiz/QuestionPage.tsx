@@ -8,7 +8,7 @@ import {
 } from '@punnet/domain/quiz';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '../../components/FieldError';
 import { ScrollBody } from '../../components/Screen';
@@ -51,9 +51,11 @@ export function QuestionPage({ quiz, attempt, question }: QuestionPageProps): Re
           questionIndex={question.index}
           passScore={quiz.passScore}
         />
-        {isQuestionOpen(question) && (
-          <QuestionTimer deadline={question.deadline} onExpire={() => submitChoice(null)} />
-        )}
+        <View style={styles.timerSlot}>
+          {isQuestionOpen(question) && (
+            <QuestionTimer deadline={question.deadline} onExpire={() => submitChoice(null)} />
+          )}
+        </View>
       </Row>
       {isQuestionOpen(question) ? (
         <ScrollBody key="open">
@@ -77,7 +79,8 @@ export function QuestionPage({ quiz, attempt, question }: QuestionPageProps): Re
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: TIMER_SIZE, marginHorizontal: spacing.gutter, marginTop: spacing.md },
+  header: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
+  timerSlot: { minWidth: TIMER_SIZE, minHeight: TIMER_SIZE },
   // About the height of the footer that replaces it, so that the choices stay in place.
   hint: { minHeight: sizes.button + spacing.sm, justifyContent: 'center' },
 });

@@ -22,6 +22,11 @@ const kindIcons: Record<ReceiptLine['kind'], IconName> = {
   deposit: 'sync-outline',
 };
 
+/** A refunded product is no longer in the kitchen, so it gets no tip. */
+function getLineTip({ product, amountCents }: ReceiptLine): string | undefined {
+  return amountCents < 0 ? undefined : product?.tips;
+}
+
 function useLineText(line: ReceiptLine): Record<'name' | 'detail' | 'amount' | 'label', string> {
   const { t } = useTranslation();
   const { formatMoney, currency } = useChain();
@@ -36,7 +41,7 @@ function useLineText(line: ReceiptLine): Record<'name' | 'detail' | 'amount' | '
   const amount = formatMoney(line.amountCents);
   const saving =
     line.savedCents > 0 && t('receipts.saved', { amount: formatMoney(line.savedCents) });
-  const label = compact([name, detail, amount, saving, line.product?.tips]).join(', ');
+  const label = compact([name, detail, amount, saving, getLineTip(line)]).join(', ');
   return { name, detail, amount, label };
 }
 
@@ -59,6 +64,7 @@ export function ReceiptLineRow({ line }: { line: ReceiptLine }): ReactNode {
   const navigation = useNavigation();
   const { name, detail, amount, label } = useLineText(line);
   const { product } = line;
+  const tip = getLineTip(line);
 
   const content = (
     <Column fill>
@@ -72,7 +78,7 @@ export function ReceiptLineRow({ line }: { line: ReceiptLine }): ReactNode {
           </Text>
         )}
       </AmountRow>
-      {product && <LineTip tip={product.tips || t('products.tipsLink')} />}
+      {tip !== undefined && <LineTip tip={tip || t('products.tipsLink')} />}
     </Column>
   );
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountRow } from '../../components/AmountRow';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { SavingText } from '../../features/receipts/SavingText';
@@ -27,17 +27,11 @@ function DepartmentBars({ departments }: Pick<MonthSpending, 'departments'>): Re
       : t('receipts.spending.otherDepartment');
     return (
       <Column key={name} gap="xs">
-        <AmountRow
-          amount={
-            <Row wrap gap="sm">
-              <SavingText savedCents={savedCents} />
-              <Text variant="label">{formatMoney(spentCents)}</Text>
-            </Row>
-          }
-        >
+        <AmountRow amount={<Text variant="label">{formatMoney(spentCents)}</Text>}>
           <Text variant="label">{name}</Text>
         </AmountRow>
         <ProgressBar label={name} fraction={spentCents / maxCents} />
+        <SavingText savedCents={savedCents} />
       </Column>
     );
   });

@@ -60,7 +60,7 @@ async function openReceipts() {
 async function freezePrawns() {
   await openReceipts();
   await pressButton(/^Lyon/);
-  await pressButton('King prawns, Tomorrow');
+  await pressButton('King prawns, 1 day left');
   await pressButton('Mark as frozen');
 }
 
@@ -110,7 +110,7 @@ it('shows a product again after an undo', async () => {
 
   await pressButton('Undo');
 
-  expect(await screen.findByRole('button', { name: 'King prawns, Tomorrow' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'King prawns, 1 day left' })).toBeOnTheScreen();
 });
 
 it('restores a product and says why when its mark cannot be saved', async () => {
@@ -121,5 +121,5 @@ it('restores a product and says why when its mark cannot be saved', async () => 
   await freezePrawns();
 
   expect(await screen.findByText(/went wrong on our side/)).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'King prawns, Tomorrow' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'King prawns, 1 day left' })).toBeOnTheScreen();
 });

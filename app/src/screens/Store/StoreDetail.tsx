@@ -10,7 +10,7 @@ import { Fact } from '../../components/Fact';
 import { HeroDrawing, HeroScreen } from '../../components/HeroScreen';
 import { Notice } from '../../components/Notice';
 import { Footer } from '../../components/Screen';
-import { Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { formatOpeningStatus, useOpeningStatus } from '../../features/stores/OpeningStatusText';
@@ -56,19 +56,21 @@ export function StoreDetail({ store }: { store: ListedStore }): ReactNode {
       hero={<HeroDrawing source={StorefrontDrawing} height={HERO_HEIGHT} />}
       footer={<FavouriteStoreFooter store={store} />}
     >
-      <Row wrap gap="sm">
-        <Chip
-          label={formatOpeningStatus(status, t)}
-          tone={status.kind === 'open' ? 'good' : 'peach'}
-        />
-        {store.distanceKm !== undefined && (
-          <Chip label={formatDistance(store.distanceKm, t)} tone="neutral" />
-        )}
-        {isFavourite && <Chip label={t('stores.myStore')} tone="brand" />}
-      </Row>
-      <Text role="heading" variant="display">
-        {store.name}
-      </Text>
+      <Column gap="sm">
+        <Row wrap gap="sm">
+          <Chip
+            label={formatOpeningStatus(status, t)}
+            tone={status.kind === 'open' ? 'good' : 'peach'}
+          />
+          {store.distanceKm !== undefined && (
+            <Chip label={formatDistance(store.distanceKm, t)} tone="neutral" />
+          )}
+          {isFavourite && <Chip label={t('stores.myStore')} tone="brand" />}
+        </Row>
+        <Text role="heading" variant="display">
+          {store.name}
+        </Text>
+      </Column>
       <Fact
         icon="location-outline"
         label={t('stores.address')}

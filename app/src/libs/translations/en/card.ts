@@ -5,6 +5,7 @@ export const card = {
   pointsUnit_other: 'Points',
   qrCode: 'Your card’s QR code',
   showAtCheckout: 'Show this at the checkout',
+  offlineBanner: 'You’re offline. Your card still works.',
   validOffline: 'No connection needed: this code works until {{time}}.',
   expiredTitle: 'Give this number at the checkout',
   expiredMessage: 'It still earns points. Connect to get a new QR code and spend rewards.',
@@ -24,7 +25,7 @@ export const card = {
     carried: '{{amount}} is carried over towards your next point.',
     debt: 'Points that you had already spent were taken back. Your next shops make them up.',
     causes: {
-      receipt: '{{amount}} of shopping',
+      receipt: '{{amount}} counted',
       refund: '{{amount}} refunded',
       voucher: 'Added to your rewards',
       withdrawal: 'Turned back into points',

@@ -26,6 +26,6 @@ export const common = {
     butcher: 'Butcher',
     fish: 'Fish',
   },
-  perKg: 'per kg',
+  perKg: 'per\u00A0kg',
   each: 'each',
 };

@@ -30,8 +30,10 @@ export const draws = {
     forfeited: 'Passed on',
   },
   banner: {
+    contestEyebrow_zero: 'Contest · Last day',
+    contestEyebrow_one: 'Contest · {{count}} day left',
+    contestEyebrow_other: 'Contest · {{count}} days left',
     contestTitle: 'Fill a basket, win it all',
-    contestAction: 'Pick your {{count}}',
     enteredAction: 'See your basket',
     claimBy: 'Claim by {{date}}',
     wonTitle: 'You won: {{prize}}',
@@ -89,7 +91,7 @@ export const draws = {
   shareMessage: '{{kind}} in the Punnet app: {{prize}}. Free to enter until {{date}}.',
   yourBasket: 'In your basket',
   houseBasket: 'Our picks',
-  houseBasketMessage: '“Enter” uses these. You can change them until closing.',
+  houseBasketMessage: 'You can change these until the draw closes.',
   addToList: 'Add my basket to the list',
   picksOnOffer: 'Your picks on offer now',
   enter: 'Enter',
@@ -100,7 +102,7 @@ export const draws = {
   joinToEnter: 'Join free to enter',
   acceptRules: 'Ages {{age}}+. By entering, you accept the rules.',
   acceptRulesWithHouseBasket:
-    '“Enter” uses our picks. Ages {{age}}+. By entering, you accept the rules.',
+    '“Enter” uses our picks.\nAges {{age}}+. By entering, you accept the rules.',
   offlineMessage: 'You’re offline. Entering needs a connection.',
   reuseBasket: 'Enter again with this basket',
   replaceDraft: {
@@ -117,9 +119,9 @@ export const draws = {
     forYou: 'For you',
     browseAll: 'Browse all',
     reasons: {
-      favourite: 'One of your favourites',
-      purchased_one: 'You bought this once',
-      purchased_other: 'You bought this {{count}} times',
+      favourite: 'Your favourite',
+      purchased_one: 'Bought once',
+      purchased_other: 'Bought {{count}} times',
       inSeason: 'In season now',
     },
     add: 'Add',

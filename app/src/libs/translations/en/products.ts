@@ -5,6 +5,7 @@ export const products = {
   noMatchTitle: 'No product found',
   noMatchMessage: 'Try a shorter word, or where it comes from.',
   searchAll: 'Look in every department',
+  favouriteBadge: 'Favourite',
   inSeason: 'In season',
   noLongerSold: 'No longer sold',
   seasonLabel: 'In season in {{months}}',

@@ -16,6 +16,7 @@ export const receipts = {
   share: 'Share as a PDF',
   buyAgain: 'Buy again',
   moneyBack: 'Money back',
+  amountBack: '{{amount}} back',
   saved: 'Saved {{amount}}',
   youSaved: 'You saved {{amount}}',
   thanks: 'Thank you',
@@ -29,7 +30,7 @@ export const receipts = {
   days: { yesterday: 'yesterday', today: 'today', tomorrow: 'tomorrow' },
   bought: 'Bought {{day}} for {{amount}}',
   bestBy: 'best by about {{day}}',
-  bestBySoon: 'best used by {{day}}',
+  bestBySoon: 'best by {{day}}',
   spending: {
     spentIn: 'Spent in {{month}}',
     saved: 'Saved',
@@ -41,8 +42,8 @@ export const receipts = {
   useFirst: {
     title: 'Use first',
     estimate: 'These are estimates. Always check the date on the pack.',
-    daysLeft_zero: 'Today',
-    daysLeft_one: 'Tomorrow',
+    daysLeft_zero: 'Use today',
+    daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
     bought: 'Bought {{day}}',
     markUsed: 'Mark as used',
