@@ -8,6 +8,7 @@ import { setUpTestServer } from '@punnet/server/test/testServer';
 import { sql } from 'kysely';
 import { beforeEach, expect, it } from 'vitest';
 
+import { loadDemoStores } from './demo/loadCatalogue';
 import { openSeedDatabase, resetDemoDatabase } from './server/demoDatabase';
 
 const REFUSAL = { code: 1, stderr: expect.stringContaining('content that is not the demo') };
@@ -17,6 +18,8 @@ const { databaseUrl } = server.context.settings;
 
 beforeEach(async () => {
   await sql`drop schema if exists demo cascade`.execute(server.db);
+  // Deleting the previous test's content has written a revision.
+  await server.db.deleteFrom('contentRevision').execute();
 });
 
 function runSeed() {
@@ -37,6 +40,16 @@ it('loads content, and no member, staff or till key', { timeout: 600_000 }, asyn
   expect(await selectRows('member')).toEqual([]);
   expect(await selectRows('staff')).toEqual([]);
   expect(await selectRows('tillKey')).toEqual([]);
+});
+
+it('accepts a seeded database that holds only the demo', async () => {
+  await (await openSeedDatabase(databaseUrl)).destroy();
+  await loadDemoStores(server.context);
+
+  const db = await openSeedDatabase(databaseUrl);
+
+  expect(await db.selectFrom('store').select('id').execute()).not.toEqual([]);
+  await db.destroy();
 });
 
 it('refuses a database that holds a member', async () => {

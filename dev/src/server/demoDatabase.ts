@@ -63,8 +63,12 @@ async function assertEmptyOrOnlySeeded(db: Database): Promise<void> {
 }
 
 /** Only `npm run dev` creates demo.clock, so a database that has it holds no real chain. */
+async function isWorkbenchDatabase(db: Database): Promise<boolean> {
+  return (await listTableNames(db, 'demo')).includes('clock');
+}
+
 async function assertDisposable(db: Database): Promise<void> {
-  if (!(await listTableNames(db, 'demo')).includes('clock')) {
+  if (!(await isWorkbenchDatabase(db))) {
     await assertEmptyOrOnlySeeded(db);
   }
 }
@@ -72,11 +76,17 @@ async function assertDisposable(db: Database): Promise<void> {
 /** For `npm run seed`. Creates and migrates the database as needed. */
 export async function openSeedDatabase(databaseUrl: string): Promise<Database> {
   const db = await connectOrCreateDatabase(databaseUrl);
+  if (await isWorkbenchDatabase(db)) {
+    throw new OperatorError(
+      'The database at DATABASE_URL belongs to `npm run dev`, and holds its test logins. ' +
+        'Set DATABASE_URL to a new or empty database.',
+    );
+  }
   await assertEmptyOrOnlySeeded(db);
   await migrateDatabase(db);
   await sql`
     create schema if not exists demo;
-    create table if not exists demo.seed_marker ()
+    create table if not exists demo.seed as select now() as seeded_at
   `.execute(db);
   return db;
 }
