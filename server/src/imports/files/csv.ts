@@ -60,5 +60,5 @@ export function readCsvSheet(bytes: Buffer, layout: TableLayout): Sheet {
       `This file has far more than ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows, empty rows included. Remove those, or split it.`,
     );
   }
-  return { name: '', rows };
+  return { name: '', rows, delimiter };
 }

@@ -159,3 +159,11 @@ test('a code in a Text cell is taken as written', async () => {
 
   expect(rows).toMatchObject([{ status: 'new', values: { code: '123' } }]);
 });
+
+test('reads whole prices in a row that ends with a surplus semicolon', async () => {
+  const text = `${OFFER_HEADER}\n000123,Comté,4,20,2027-01-04,2027-01-10,,`.replaceAll(',', ';');
+
+  expect(await importValues(Buffer.from(text))).toMatchObject([
+    { priceCents: 400, regularPriceCents: 2000 },
+  ]);
+});

@@ -4,6 +4,8 @@ export interface Sheet {
   name: string;
   /** Empty rows included, so that a row's number is its index plus one. */
   rows: Cell[][];
+  /** Only a CSV file has one. */
+  delimiter?: string;
 }
 
 const NON_BREAKING_SPACE_PATTERN = /[\u00A0\u202F]/g;

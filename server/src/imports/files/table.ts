@@ -14,6 +14,7 @@ import {
 import { createCell, hasText, type Sheet } from './sheet';
 import { isZipArchive, readXlsxSheets } from './xlsx';
 
+/** Matches two neighbouring cells such as `4` and `20 €`, in a row joined by tabs. */
 const SPLIT_PRICE_PATTERN = /(^|\t)\p{Sc}? ?\d{1,3}\t\d{1,2} ?\p{Sc}?\t/u;
 
 export interface TableRow {
@@ -27,7 +28,9 @@ export interface Table {
   ignoredColumns: string[];
 }
 
-function selectSheet(sheets: Sheet[], layout: TableLayout): Sheet & { header: Header } {
+type SheetWithHeader = Sheet & { header: Header };
+
+function selectSheet(sheets: Sheet[], layout: TableLayout): SheetWithHeader {
   const candidates = sheets.flatMap(sheet => {
     const header = findHeader(sheet.rows, layout);
     return header ? [{ ...sheet, header }] : [];
@@ -49,24 +52,24 @@ function selectSheet(sheets: Sheet[], layout: TableLayout): Sheet & { header: He
 }
 
 /** An empty surplus cell is only a trailing separator, unless a price such as 4,20 was split. */
-function hasSurplusCells(cells: Cell[], header: Header): boolean {
+function hasSurplusCells(cells: Cell[], { header, delimiter }: SheetWithHeader): boolean {
   const surplusCells = cells.slice(header.headings.length);
   if (surplusCells.length === 0) {
     return false;
   }
   const rowText = cells.map(cell => cell.text).join('\t');
-  return surplusCells.some(hasText) || SPLIT_PRICE_PATTERN.test(rowText);
+  return surplusCells.some(hasText) || (delimiter === ',' && SPLIT_PRICE_PATTERN.test(rowText));
 }
 
-function buildTableRow(rowNumber: number, cells: Cell[], header: Header): TableRow {
-  if (hasSurplusCells(cells, header)) {
+function buildTableRow(rowNumber: number, cells: Cell[], sheet: SheetWithHeader): TableRow {
+  if (hasSurplusCells(cells, sheet)) {
     throw new FileError(
       'This row has more cells than the header. Put quotation marks around a value that contains the separator, like "4,20".',
       rowNumber,
     );
   }
   const cellsByColumnName = new Map<string, Cell>();
-  header.columnNames.forEach((name, index) => {
+  sheet.header.columnNames.forEach((name, index) => {
     if (name) {
       cellsByColumnName.set(name, cells[index] ?? createCell(''));
     }
@@ -80,7 +83,8 @@ export async function readTable(bytes: Buffer, layout: TableLayout): Promise<Tab
     throw new FileError(`This file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it.`);
   }
   const sheets = isZipArchive(bytes) ? await readXlsxSheets(bytes) : [readCsvSheet(bytes, layout)];
-  const { rows, header } = selectSheet(sheets, layout);
+  const sheet = selectSheet(sheets, layout);
+  const { rows, header } = sheet;
   assertValidHeader(header, layout);
 
   const dataRows = rows
@@ -92,7 +96,7 @@ export async function readTable(bytes: Buffer, layout: TableLayout): Promise<Tab
     );
   }
   return {
-    rows: dataRows.map(({ rowNumber, cells }) => buildTableRow(rowNumber, cells, header)),
+    rows: dataRows.map(({ rowNumber, cells }) => buildTableRow(rowNumber, cells, sheet)),
     ignoredColumns: header.headings.filter(
       (heading, index) => heading !== '' && !header.columnNames[index],
     ),
