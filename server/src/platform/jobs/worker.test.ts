@@ -13,7 +13,7 @@ const server = await setUpTestServer();
 
 afterEach(() => void vi.useRealTimers());
 
-it('completes the jobs of a slow batch that ran, and starts no more of them', async () => {
+it('completes the jobs of a slow batch that ran, and returns the rest to the queue', async () => {
   const queue = await startJobQueue(server.context.settings.databaseUrl, server.context.logger);
   const runSlowJob = vi.fn(async () => void vi.setSystemTime(Date.now() + MAX_START_DELAY_MS));
   await queue.startWorker(JOB.name, runSlowJob);
@@ -25,5 +25,5 @@ it('completes the jobs of a slow batch that ran, and starts no more of them', as
   const { rows } = await sql`select state from pgboss.job where name = ${JOB.name}`.execute(
     server.db,
   );
-  expect(countBy(rows, 'state')).toEqual({ completed: MAX_CONCURRENT_JOBS, active: 1 });
+  expect(countBy(rows, 'state')).toEqual({ completed: MAX_CONCURRENT_JOBS, retry: 1 });
 });

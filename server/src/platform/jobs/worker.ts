@@ -13,7 +13,7 @@ const POLLING_INTERVAL_MS = 500;
 /** A job that is not completed this long after its fetch is retried. */
 export const JOB_EXPIRY_SECONDS = 45;
 /** A job that started later could expire while it runs, and so run twice. */
-export const MAX_START_DELAY_MS = 10_000;
+export const MAX_START_DELAY_MS = 20_000;
 
 interface WorkerOptions {
   boss: PgBoss;
@@ -58,15 +58,20 @@ export function startPollingWorker({ boss, logger, name, run }: WorkerOptions): 
     }
   }
 
-  /** Resolves to the number of jobs fetched. Those that it has no time to start expire. */
+  /** Resolves to the number of jobs fetched. */
   async function runBatch(): Promise<number> {
     const jobs = await boss.fetch<{ id: string }>(name, { batchSize: BATCH_SIZE });
     const startDeadline = Date.now() + MAX_START_DELAY_MS;
     for (const concurrentJobs of chunk(jobs, MAX_CONCURRENT_JOBS)) {
       if (Date.now() > startDeadline) {
-        break;
+        // Failing a job returns it to the queue.
+        await boss.fail(
+          name,
+          concurrentJobs.map(job => job.id),
+        );
+      } else {
+        await runJobs(concurrentJobs);
       }
-      await runJobs(concurrentJobs);
     }
     return jobs.length;
   }
