@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { type RankedTicket, rankTickets } from '@punnet/domain/draws';
 
 import type { ServerContext } from '../platform/context';
@@ -7,6 +9,9 @@ import { lockDraw } from './drawWrites';
 import { allocatePrizes } from './prizes';
 import { readTicketBatches } from './record';
 import { queueResultMailJob } from './resultMail';
+
+/** Leaves most of the CPU to requests while a large draw is ranked. */
+const BATCH_DELAY_MS = 3;
 
 async function runDraw(
   context: ServerContext,
@@ -23,6 +28,7 @@ async function runDraw(
   let ranking: RankedTicket[] = [];
   for await (const ticketCodes of readTicketBatches(transaction, drawId)) {
     ranking = rankTickets(ranking, ticketCodes, { ...draw, hashText });
+    await sleep(BATCH_DELAY_MS);
   }
   if (ranking.length > 0) {
     await transaction

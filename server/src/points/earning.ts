@@ -16,10 +16,10 @@ export function buildEarningCte(centsPerPoint: number): RawBuilder<unknown> {
       select sale.id as receipt_id, card.*
       from sale, lateral (
         select card.id, card.member_id, card.points, card.carried_cents + sale.goods_cents as cents
-        from card join member on member.id = card.member_id
+        from card
         where card.id = ${selectCardIdByNumber(sql`sale.card_number`)}
+          -- Deleting an account also blocks its card.
           and card.status = 'active'
-          and member.deletion_requested_at is null
           -- False for a card changed since this statement's snapshot. Updating it would go through
           -- its old row version, and could deadlock with a transaction that waits there.
           and card.ctid = (select ctid from card as snapshot_card where snapshot_card.id = card.id)
