@@ -15,6 +15,7 @@ import { type Database, isConstraintViolation } from '../platform/database/conne
 import { HttpError } from '../platform/http/httpError';
 import { listDraws } from './draws';
 import { createDraw, updateDraw } from './drawWrites';
+import { assertNoQuizOverlap } from './quizOverlap';
 import { createRecordStream } from './record';
 import { getEntryPage, listPendingPrizes, listWinners } from './staffResults';
 
@@ -75,11 +76,14 @@ export function registerDrawStaffRoutes(office: OfficeRouter): void {
       return createListPage(draws, query, draw => draw.prize);
     },
     find: async (db, id) => (await selectOfficeDraws(db, { id }, clock.now()))[0],
-    save(transaction, draw, previous) {
+    async save(transaction, draw, previous) {
       assertClosesInFuture(draw, clock.now());
-      return previous
-        ? updateDraw(transaction, draw.id, draw, clock.now())
-        : createDraw(transaction, draw, clock.now());
+      if (previous) {
+        await updateDraw(transaction, draw.id, draw, clock.now());
+        await assertNoQuizOverlap(transaction, draw.id, 'closesAt');
+      } else {
+        await createDraw(transaction, draw, clock.now());
+      }
     },
     delete: deleteDraw,
   });

@@ -3,11 +3,11 @@ import { type OfficeQuiz, officeQuizRoutes, type QuizDraw } from '@punnet/domain
 import { quizInputSchema } from '@punnet/domain/quiz';
 import { sql } from 'kysely';
 
+import { assertNoQuizOverlap } from '../draws/quizOverlap';
 import { createListPage } from '../office/listPages';
 import type { OfficeRouter } from '../office/officeRouter';
 import { serveResource } from '../office/serveResource';
 import type { Database } from '../platform/database/connection';
-import { HttpError } from '../platform/http/httpError';
 import { createQuiz, deleteQuiz, removeQuizReward, updateQuiz } from './quizWrites';
 
 async function selectOfficeQuizzes(
@@ -51,25 +51,6 @@ async function listAvailableDraws(db: Database, now: Date): Promise<QuizDraw[]> 
   }));
 }
 
-/** The app shows the open quiz that closes first, so one of two that close together stays hidden. */
-async function assertUniqueClosingTime(
-  db: Database,
-  { id, drawId }: Pick<OfficeQuiz, 'id' | 'drawId'>,
-): Promise<void> {
-  const otherQuiz = await db
-    .selectFrom('quiz')
-    .innerJoin('draw', 'draw.id', 'quiz.drawId')
-    .select('title')
-    .where('quiz.id', '<>', id)
-    .where('draw.id', '<>', drawId)
-    .where('closesAt', '=', db.selectFrom('draw').select('closesAt').where('id', '=', drawId))
-    .executeTakeFirst();
-  if (otherQuiz) {
-    const message = `“${otherQuiz.title}” runs at the same time, and the app shows only one quiz.`;
-    throw new HttpError(409, 'quiz_overlap', message, 'drawId');
-  }
-}
-
 export function registerQuizStaffRoutes(office: OfficeRouter): void {
   const { clock } = office.context;
 
@@ -82,10 +63,10 @@ export function registerQuizStaffRoutes(office: OfficeRouter): void {
     },
     find: async (db, id) => (await selectOfficeQuizzes(db, { 'quiz.id': id }, clock.now()))[0],
     async save(transaction, quiz, previous) {
+      await (previous ? updateQuiz(transaction, quiz.id, quiz) : createQuiz(transaction, quiz));
       if (quiz.drawId !== previous?.drawId) {
-        await assertUniqueClosingTime(transaction, quiz);
+        await assertNoQuizOverlap(transaction, quiz.drawId, 'drawId');
       }
-      return previous ? updateQuiz(transaction, quiz.id, quiz) : createQuiz(transaction, quiz);
     },
     delete: (transaction, { id }) => deleteQuiz(transaction, id),
   });

@@ -1,3 +1,4 @@
+import { dateSchema } from '@punnet/domain/api';
 import { addDays, getWeekStart } from '@punnet/domain/calendar';
 import { getDiscountPct, type OfferInput, offerInputSchema } from '@punnet/domain/offers';
 import type { OfficeProduct } from '@punnet/domain/office';
@@ -58,7 +59,7 @@ function ProductSection(): ReactNode {
 export function OfferForm(): ReactNode {
   const { today } = useSession();
   const [searchParams] = useSearchParams();
-  const monday = getWeekStart(searchParams.get('week') ?? today);
+  const monday = getWeekStart(dateSchema.catch(today).parse(searchParams.get('week')));
   const storeChoices = useStoreChoices();
 
   return (
