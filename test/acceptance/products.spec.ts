@@ -16,14 +16,18 @@ test('a guest finds an unopened product offline, typing no ligature', async ({ p
 
 test('a favourite comes first among the products', async ({ phone, server }) => {
   await phone.launch('kitchen?section=products', { email: (await createTestMember(server)).email });
+  const tiles = phone.getButton(/ · /);
   await phone.fill('Search products', 'leeks');
+  await expect(tiles).toHaveCount(1);
   await phone.tap(/^Leeks/);
   await phone.tap('Add to favourites');
   await phone.tap('Back');
+  // A recycled list's order on screen differs from that of its elements.
+  const { x, y } = await tiles.boundingBox();
 
   await phone.tap('Clear search');
 
-  await expect(phone.getButton(/ · /).nth(3)).toBeVisible();
-  await expect(phone.getButton(/^Leeks/)).toBeInViewport();
+  await expect(tiles.nth(3)).toBeVisible();
   await expect(phone.getButton(/^Leeks/)).toContainText('Favourite');
+  await expect.poll(() => phone.getButton(/^Leeks/).boundingBox()).toMatchObject({ x, y });
 });

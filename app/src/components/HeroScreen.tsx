@@ -37,7 +37,7 @@ interface HeroScreenProps {
   /** A Footer. */
   footer?: ReactNode;
   /** A change returns the content to its top. A `key` would also drop the keyboard's padding. */
-  contentKey?: string;
+  scrollResetKey?: string;
   children: ReactNode;
 }
 
@@ -48,7 +48,7 @@ export function HeroScreen({
   hero,
   action,
   footer,
-  contentKey,
+  scrollResetKey,
   children,
 }: HeroScreenProps): ReactNode {
   const styles = useStyles();
@@ -61,7 +61,7 @@ export function HeroScreen({
   const [isSheetUnderButtons, setIsSheetUnderButtons] = useState(false);
   const tintStyle = { backgroundColor: colors[tint] };
 
-  useChangeEffect(contentKey, () => scrollView.current?.scrollTo({ y: 0, animated: false }));
+  useChangeEffect(scrollResetKey, () => scrollView.current?.scrollTo({ y: 0, animated: false }));
 
   return (
     <ScreenFrame>

@@ -1,15 +1,24 @@
 // eslint-disable-next-line no-restricted-imports
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import attempt from 'lodash/attempt';
 import type { ReactNode, RefAttributes } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 
 /**
  * FlashList throws if a row's layout event arrives after the data has shrunk, which would crash the
  * app. That row is gone, so the event can be dropped: https://github.com/Shopify/flash-list/issues/2291
  */
 function Cell({ onLayout, ...props }: ViewProps): ReactNode {
-  return <View {...props} onLayout={event => attempt(() => onLayout?.(event))} />;
+  function handleLayout(event: LayoutChangeEvent): void {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      if (!String(error).includes('index out of bounds')) {
+        throw error;
+      }
+    }
+  }
+
+  return <View {...props} onLayout={handleLayout} />;
 }
 
 /** A FlashList with the settings that every list of the app needs. */

@@ -64,7 +64,7 @@ export function ScrollBody({ onRefresh, children }: ScrollBodyProps): ReactNode 
 /** Holds a screen's main buttons below the scrolling content. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  const setHeight = useBottomBarHeightSetter();
+  const setHeight = useBottomBarHeightSetter('footer');
   return (
     <View style={styles.footer} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
       {children}

@@ -23,10 +23,17 @@ interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
+interface BottomBar {
+  /** Above the safe area. */
+  height: number;
+  /** A footer rises with the keyboard, and the tab bar stays behind it. */
+  kind: 'footer' | 'tabBar';
+}
+
 interface ToastController {
   show: (content: ToastContent) => void;
   showError: (error: unknown, onRetry?: () => void) => void;
-  setBottomBarHeight: (height: number) => void;
+  setBottomBar: (bar: BottomBar | null) => void;
 }
 
 const ToastContext = createContext<ToastController | null>(null);
@@ -35,9 +42,9 @@ export function useToast(): ToastController {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
-/** Returns a setter for the height, above the safe area, of a bar that toasts must not cover. */
-export function useBottomBarHeightSetter(): (height: number) => void {
-  const { setBottomBarHeight } = useToast();
+/** Returns a setter for the height of a bar that toasts must not cover. */
+export function useBottomBarHeightSetter(kind: BottomBar['kind']): (height: number) => void {
+  const { setBottomBar } = useToast();
   const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
 
@@ -45,11 +52,17 @@ export function useBottomBarHeightSetter(): (height: number) => void {
     if (!isFocused) {
       return;
     }
-    setBottomBarHeight(height);
-    return () => setBottomBarHeight(0);
-  }, [isFocused, height, setBottomBarHeight]);
+    setBottomBar({ kind, height });
+    return () => setBottomBar(null);
+  }, [isFocused, kind, height, setBottomBar]);
 
   return setHeight;
+}
+
+function getBottomOffset(bar: BottomBar | null, keyboardHeight: number): number {
+  return bar?.kind === 'footer'
+    ? keyboardHeight + bar.height
+    : Math.max(keyboardHeight, bar?.height ?? 0);
 }
 
 interface ToastProps extends ToastContent {
@@ -91,13 +104,13 @@ interface ToastProviderProps {
 export function ToastProvider({ isScreenReaderEnabled, children }: ToastProviderProps): ReactNode {
   const { t } = useTranslation();
   const keyboardHeight = useKeyboardHeight();
-  const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  const [bottomBar, setBottomBar] = useState<BottomBar | null>(null);
   const [content, setContent] = useState<ToastContent | null>(null);
 
   const controller = useMemo<ToastController>(
     () => ({
       show: setContent,
-      setBottomBarHeight,
+      setBottomBar,
       showError(error, onRetry) {
         const action = onRetry && { label: t('common.retry'), onPress: onRetry };
         setContent({ message: getErrorMessage(error, t), action });
@@ -122,7 +135,7 @@ export function ToastProvider({ isScreenReaderEnabled, children }: ToastProvider
       {content && (
         <Toast
           {...content}
-          bottomOffset={keyboardHeight + bottomBarHeight}
+          bottomOffset={getBottomOffset(bottomBar, keyboardHeight)}
           onDismiss={() => setContent(null)}
         />
       )}

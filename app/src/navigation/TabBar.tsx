@@ -53,7 +53,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactNode {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const setHeight = useBottomBarHeightSetter();
+  const setHeight = useBottomBarHeightSetter('tabBar');
   return (
     <Row
       role="tablist"

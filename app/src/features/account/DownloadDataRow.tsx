@@ -22,7 +22,7 @@ export function DownloadDataRow(): ReactNode {
         base64: fromByteArray(new Uint8Array(file)),
       });
     },
-    onError: error => toast.showError(error, downloadData),
+    onError: error => toast.showError(error, () => mutate()),
   });
 
   function downloadData(): void {

@@ -16,8 +16,9 @@ export function DrawBanner({ draw, entry }: DrawWithEntry): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const statusText = useDrawStatusText({ draw, entry });
-  const closingDate = getLocalDate(draw.closesAt, useChain().timeZone);
-  const daysLeft = countDaysBetween(useChainToday(), closingDate);
+  // closesAt is exclusive, so the last day of a draw that closes at 00:00 is the day before.
+  const lastDate = getLocalDate(Date.parse(draw.closesAt) - 1, useChain().timeZone);
+  const daysLeft = countDaysBetween(useChainToday(), lastDate);
   const { contest } = draw;
 
   if (!contest || draw.status !== 'open') {

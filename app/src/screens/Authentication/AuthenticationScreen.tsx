@@ -46,7 +46,7 @@ export function AuthenticationScreen({
   const drawing = step.name === 'code' ? EnvelopeDrawing : FullCrateDrawing;
   return (
     <HeroScreen
-      contentKey={step.name}
+      scrollResetKey={step.name}
       tint="peach"
       hero={<HeroDrawing source={drawing} height={HERO_HEIGHT} />}
     >

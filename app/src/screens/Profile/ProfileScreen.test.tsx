@@ -1,5 +1,6 @@
 import { createTestPhone, Refusal, renderApp } from '@punnet/dev/testing';
 import { memberRoutes } from '@punnet/domain/members';
+import { privacyRoutes } from '@punnet/domain/privacy';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 let phone;
@@ -62,6 +63,20 @@ it('reports an update that fails after the screen has closed', async () => {
   await act(async () => refuseUpdate(new Refusal(429, 'rate_limited', 'Too many requests.')));
 
   expect(await screen.findByText('Too many requests.')).toBeOnTheScreen();
+});
+
+it('downloads the data on Retry after a failure', async () => {
+  phone.api.handle(privacyRoutes.exportAccount, async () => {
+    await new Promise(resolve => setTimeout(resolve, 500));
+    throw new Refusal(429, 'rate_limited', 'Too many requests.');
+  });
+  await userEvent.press(screen.getByText('Download my data'));
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  phone.api.handle(privacyRoutes.exportAccount, () => new ArrayBuffer(2));
+
+  await userEvent.press(retryButton);
+
+  await waitFor(() => expect(phone.device.getState().sharedFile.fileName).toBe('punnet-data.json'));
 });
 
 it('keeps the appearance over a restart', async () => {
