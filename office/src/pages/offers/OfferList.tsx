@@ -1,4 +1,4 @@
-import { Box } from '@mui/material';
+import { Box, Typography } from '@mui/material';
 import priceTagUrl from '@punnet/brand/drawings/price-tag.svg';
 import { formatCount, type OfficeOffer } from '@punnet/domain/office';
 import type { ReactNode } from 'react';
@@ -37,7 +37,11 @@ function renderPrices(offer: OfficeOffer): ReactNode {
       <Box component="s" sx={{ color: 'text.secondary' }}>
         <Money cents={offer.regularPriceCents} />
       </Box>
-      {offer.productUnit === 'kg' && ' per kg'}
+      {offer.productUnit === 'kg' && (
+        <Typography variant="body2" color="textSecondary">
+          per kg
+        </Typography>
+      )}
     </>
   );
 }
