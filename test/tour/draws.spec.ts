@@ -1,5 +1,5 @@
 import { getDemoDrawId } from '@punnet/dev/demo/loadDraws';
-import { DAY_MS } from '@punnet/domain/calendar';
+import { DAY_MS, MINUTE_MS } from '@punnet/domain/calendar';
 
 import { SERVER_ERROR } from '../support/phone';
 import { expect, test } from '../support/tour';
@@ -48,6 +48,8 @@ test('Results of a draw', async ({ phone, inspectScreen }) => {
   await phone.tap('Enter');
   await expect(phone.getButton('Entered')).toBeVisible();
   await phone.advanceClock(5 * DAY_MS);
+  // The app may have asked just before the draw was made, and asks again each minute.
+  await phone.advanceClock(2 * MINUTE_MS);
   await expect(phone.getText('You won!')).toBeVisible();
   await inspectScreen('draw-won');
 

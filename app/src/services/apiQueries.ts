@@ -39,6 +39,13 @@ export function useApiCache(): ApiCache {
       };
     }
 
+    async function invalidateRoute(route: Route): Promise<void> {
+      const queryKey = getRouteKey(route, memberId);
+      // Invalidating alone keeps a query's first request, whose response may predate the change.
+      await client.cancelQueries({ queryKey });
+      await client.invalidateQueries({ queryKey });
+    }
+
     return {
       getQueryOptions,
       setData(route, input, data) {
@@ -48,9 +55,7 @@ export function useApiCache(): ApiCache {
         client.setQueryData<unknown>(queryKey, data);
       },
       async invalidate(...routes) {
-        await Promise.all(
-          routes.map(route => client.invalidateQueries({ queryKey: getRouteKey(route, memberId) })),
-        );
+        await Promise.all(routes.map(invalidateRoute));
       },
     };
   }, [api, queryCache, memberId]);

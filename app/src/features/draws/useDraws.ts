@@ -89,8 +89,7 @@ export function useDraw(drawId: string): Loadable<DrawWithEntry> {
   const entry = member ? (entryQuery.data ?? listedItem)?.entry : null;
   const item =
     draw && entry !== undefined ? { draw: applyCurrentStatus(draw, now), entry } : undefined;
-  // `useDraws` already polls for the draws of its page.
-  useResultPolling(item && !listedItem ? [item] : []);
+  useResultPolling(item ? [item] : []);
 
   return {
     data: item,
