@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar';
+import { getLocalDate, type Instant } from '../calendar';
 import type { DrawStatus } from './schemas';
 
 interface DrawTimes {
@@ -16,4 +16,9 @@ export function getDrawStatus({ opensAt, closesAt, drawnAt }: DrawTimes, now: In
     return 'upcoming';
   }
   return new Date(now) < new Date(closesAt) ? 'open' : 'closed';
+}
+
+/** `closesAt` is exclusive, so the last day of a draw that closes at 00:00 is the day before. */
+export function getLastOpenDate(closesAt: Instant, timeZone: string): string {
+  return getLocalDate(new Date(closesAt).getTime() - 1, timeZone);
 }

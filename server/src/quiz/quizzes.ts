@@ -1,4 +1,5 @@
-import { addMilliseconds, getLocalDate, getWeekStart } from '@punnet/domain/calendar';
+import { getWeekStart } from '@punnet/domain/calendar';
+import { getLastOpenDate } from '@punnet/domain/draws';
 import { getImageSet } from '@punnet/domain/media';
 import type { ProductSummary } from '@punnet/domain/products';
 import {
@@ -63,8 +64,7 @@ export async function findCurrentQuiz({
   }
 
   const { drawId, prize, imageKey, closesAt, minimumAge, ...quiz } = row;
-  // closesAt is exclusive: a draw that closes on Monday at 00:00 belongs to the previous week.
-  const lastOpenDate = getLocalDate(addMilliseconds(closesAt, -1), settings.chain.timeZone);
+  const lastOpenDate = getLastOpenDate(closesAt, settings.chain.timeZone);
   return {
     ...quiz,
     weekOf: getWeekStart(lastOpenDate),

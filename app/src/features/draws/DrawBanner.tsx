@@ -1,4 +1,5 @@
-import { countDaysBetween, getLocalDate } from '@punnet/domain/calendar';
+import { countDaysBetween } from '@punnet/domain/calendar';
+import { getLastOpenDate } from '@punnet/domain/draws';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,7 @@ export function DrawBanner({ draw, entry }: DrawWithEntry): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const statusText = useDrawStatusText({ draw, entry });
-  // closesAt is exclusive, so the last day of a draw that closes at 00:00 is the day before.
-  const lastDate = getLocalDate(Date.parse(draw.closesAt) - 1, useChain().timeZone);
+  const lastDate = getLastOpenDate(draw.closesAt, useChain().timeZone);
   const daysLeft = countDaysBetween(useChainToday(), lastDate);
   const { contest } = draw;
 
