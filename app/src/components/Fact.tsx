@@ -6,7 +6,7 @@ import { createStyles } from '../libs/theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable } from './Touchable';
 
 interface FactProps {
   icon: IconName;
@@ -20,8 +20,8 @@ interface FactProps {
 /** A labelled value beside a tinted icon disc. */
 export function Fact({ icon, label, value, isSingleLine = false, onPress }: FactProps): ReactNode {
   const styles = useStyles();
-  const content = (
-    <>
+  return (
+    <OptionalTouchable label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
       <View style={styles.disc}>
         <Icon name={icon} color="brandText" />
       </View>
@@ -37,21 +37,8 @@ export function Fact({ icon, label, value, isSingleLine = false, onPress }: Fact
           {value}
         </Text>
       </Column>
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View accessible style={styles.row}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable label={`${label}: ${value}`} onPress={onPress} style={styles.row}>
-      {content}
-      <Icon name="chevron-forward" color="muted" />
-    </Touchable>
+      {onPress && <Icon name="chevron-forward" color="muted" />}
+    </OptionalTouchable>
   );
 }
 

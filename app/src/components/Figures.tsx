@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { createStyles } from '../libs/theme';
 import { useIsNarrowWindow } from '../libs/useIsNarrowWindow';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { OptionalTouchable } from './Touchable';
 
 interface FigureProps {
   value: string;
@@ -16,28 +16,15 @@ interface FigureProps {
 function Figure({ value, label, onPress }: FigureProps): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrowWindow();
-  const content = (
-    <>
+  return (
+    <OptionalTouchable label={`${label}: ${value}`} onPress={onPress} style={styles.figure}>
       <Text variant={isNarrow ? 'price' : 'title'} color="brandText" align="center">
         {value}
       </Text>
       <Text variant="small" color="muted" align="center">
         {label}
       </Text>
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View accessible style={styles.figure}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable label={`${label}: ${value}`} onPress={onPress} style={styles.figure}>
-      {content}
-    </Touchable>
+    </OptionalTouchable>
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  View,
   type ViewStyle,
 } from 'react-native';
 
@@ -27,6 +28,19 @@ export function Touchable({ label, onPress, style, ...props }: TouchableProps): 
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />
+  );
+}
+
+interface OptionalTouchableProps extends Pick<TouchableProps, 'label' | 'style' | 'children'> {
+  onPress: (() => void) | undefined;
+}
+
+/** Without `onPress`, a plain view whose children a screen reader reads as one. */
+export function OptionalTouchable({ label, onPress, ...props }: OptionalTouchableProps): ReactNode {
+  return onPress ? (
+    <Touchable label={label} onPress={onPress} {...props} />
+  ) : (
+    <View accessible {...props} />
   );
 }
 

@@ -3,13 +3,12 @@ import { formatPointsChange, type PointsEntry } from '@punnet/domain/points';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AmountRow } from '../../components/AmountRow';
 import { Icon, type IconName } from '../../components/Icon';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { OptionalTouchable } from '../../components/Touchable';
 import { formatPointsEarned } from '../../features/points/pointsText';
 import { createStyles } from '../../libs/theme';
 import { useChain } from '../../services/useChain';
@@ -34,8 +33,12 @@ export function PointsEntryRow({ entry }: { entry: PointsEntry }): ReactNode {
   const date = formatInstant(entry.createdAt, 'dayMonthYear');
   const detail = `${t(`card.history.causes.${cause}`, { amount })} · ${date}`;
 
-  const content = (
-    <>
+  return (
+    <OptionalTouchable
+      label={`${subject}, ${detail}, ${formatPointsEarned(points, t)}`}
+      onPress={receiptId ? () => navigation.navigate('Receipt', { receiptId }) : undefined}
+      style={styles.row}
+    >
       <Icon name={causeIcons[cause]} size={22} color="brandText" />
       <Column fill>
         <AmountRow
@@ -51,24 +54,7 @@ export function PointsEntryRow({ entry }: { entry: PointsEntry }): ReactNode {
           </Text>
         </AmountRow>
       </Column>
-    </>
-  );
-
-  if (!receiptId) {
-    return (
-      <View accessible style={styles.row}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable
-      label={`${subject}, ${detail}, ${formatPointsEarned(points, t)}`}
-      onPress={() => navigation.navigate('Receipt', { receiptId })}
-      style={styles.row}
-    >
-      {content}
-    </Touchable>
+    </OptionalTouchable>
   );
 }
 
